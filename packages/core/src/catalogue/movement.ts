@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { createTextSchema, slugSchema } from '../lib/schemas';
+
+/** `implement` is any external load other than a barbell: dumbbell, kettlebell or sandbag. */
+export const movementKindSchema = z.enum([
+  'barbell',
+  'implement',
+  'bodyweight',
+  'mobility',
+  'run',
+  'ruck',
+  'climb',
+  'cardio',
+]);
+export type MovementKind = z.infer<typeof movementKindSchema>;
+
+export const movementSchema = z.object({
+  id: slugSchema,
+  name: createTextSchema(60).min(1),
+  kind: movementKindSchema,
+  cues: z.array(createTextSchema(120).min(1)).min(1).max(8),
+  isMaxTracked: z.boolean(),
+  videoUrl: z.string().nullable(),
+  posterUrl: z.string().nullable(),
+});
+export type Movement = z.infer<typeof movementSchema>;
+
+export function isExternallyLoaded(kind: MovementKind): boolean {
+  return kind === 'barbell' || kind === 'implement';
+}

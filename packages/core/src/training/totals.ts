@@ -1,0 +1,57 @@
+import type { MovementKind } from '../catalogue/movement';
+import { sumBy } from '../lib/math';
+import type { PrescribedBlock, PrescribedStep, Prescription } from './prescription';
+import { listWorkingSteps } from './reduction';
+
+const SECONDS_PER_REP = 4;
+const DEFAULT_SET_DURATION_SEC = 45;
+const DEFAULT_REST_SEC = 20;
+const WALKING_PACE_SEC_PER_KM = 720;
+/** Naismith's rule: one hour for every 600 m climbed. */
+const SECONDS_PER_METRE_CLIMBED = 6;
+const DEFAULT_PACES_SEC_PER_KM: Partial<Record<MovementKind, number>> = { run: 375, ruck: 630 };
+
+export interface WorkoutTotals {
+  workingSetCount: number;
+  /** An estimate, for planning only. */
+  durationSec: number;
+  distanceM: number;
+  gainM: number;
+}
+
+export function getSetCount(step: PrescribedStep): number {
+  return step.kind === 'steady' ? 1 : step.sets;
+}
+
+/** Estimates the working time of one set or repeat, without its rest. */
+export function estimateSetDuration(step: PrescribedStep): number {
+  if (step.durationSec !== undefined) return step.durationSec;
+  if (step.kind === 'sets') {
+    return step.reps === undefined ? DEFAULT_SET_DURATION_SEC : step.reps * SECONDS_PER_REP;
+  }
+  const pace =
+    step.paceSecPerKm ?? DEFAULT_PACES_SEC_PER_KM[step.movementKind] ?? WALKING_PACE_SEC_PER_KM;
+  return ((step.distanceM ?? 0) / 1000) * pace + (step.gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
+}
+
+function estimateStepDuration(step: PrescribedStep): number {
+  if (step.kind === 'steady') return estimateSetDuration(step);
+  const sideCount = step.kind === 'sets' && step.isPerSide ? 2 : 1;
+  return step.sets * (estimateSetDuration(step) * sideCount + (step.restSec ?? DEFAULT_REST_SEC));
+}
+
+function estimateBlockDuration({ clock, steps }: PrescribedBlock): number {
+  return clock && 'durationSec' in clock ? clock.durationSec : sumBy(steps, estimateStepDuration);
+}
+
+export function calculateWorkoutTotals({ blocks }: Prescription): WorkoutTotals {
+  const enduranceSteps = blocks
+    .flatMap(({ steps }) => steps)
+    .filter((step) => step.kind !== 'sets');
+  return {
+    workingSetCount: sumBy(listWorkingSteps(blocks), (step) => step.sets),
+    durationSec: sumBy(blocks, estimateBlockDuration),
+    distanceM: sumBy(enduranceSteps, (step) => (step.distanceM ?? 0) * getSetCount(step)),
+    gainM: sumBy(enduranceSteps, (step) => (step.gainM ?? 0) * getSetCount(step)),
+  };
+}
