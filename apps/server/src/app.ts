@@ -1,0 +1,71 @@
+import {
+  BYTES_PER_MEGABYTE,
+  DEFAULT_MAX_BODY_BYTES,
+  type Endpoint,
+} from '@muster/core/api/endpoint';
+import { isDatabaseUnavailable } from '@muster/db/errors';
+import { Hono, type MiddlewareHandler } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import { routePath } from 'hono/route';
+import { ApiError } from './lib/errors';
+import type { Dependencies } from './lib/module';
+import type { Route, RouteEnvironment } from './lib/route';
+
+const PREFLIGHT_MAX_AGE_SEC = 7200;
+
+function requireAccess(
+  { access }: Endpoint,
+  { authenticate }: Dependencies,
+): MiddlewareHandler<RouteEnvironment> {
+  return async (context, next) => {
+    if (access === 'public') return next();
+
+    const accessToken = context.req.header('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+    if (!accessToken) throw new ApiError('unauthenticated', 'Sign in to continue.');
+    const principal = await authenticate(accessToken);
+    if (access === 'subscriber' && !principal.user.subscriptionActive) {
+      throw new ApiError('subscription_required', 'This needs an active subscription.');
+    }
+    context.set('principal', principal);
+    return next();
+  };
+}
+
+function limitBodySize({ maxBodyBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint): MiddlewareHandler {
+  return bodyLimit({
+    maxSize: maxBodyBytes,
+    onError() {
+      const limit = `${maxBodyBytes / BYTES_PER_MEGABYTE} MB`;
+      throw new ApiError('payload_too_large', `That is larger than the limit of ${limit}.`);
+    },
+  });
+}
+
+export function createApp(dependencies: Dependencies, routes: readonly Route[]) {
+  const app = new Hono<RouteEnvironment>();
+  // Any origin is safe: requests are authorised by bearer token and never by cookie.
+  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC, exposeHeaders: ['Retry-After'] }));
+
+  for (const route of routes) {
+    const { endpoint } = route;
+    app.on(
+      endpoint.method,
+      endpoint.path,
+      requireAccess(endpoint, dependencies),
+      limitBodySize(endpoint),
+      (context) => route.handle(context),
+    );
+  }
+
+  app.notFound(() => new ApiError('not_found', 'There is no such route.').toResponse());
+  app.onError((err, context) => {
+    if (err instanceof ApiError) return err.toResponse();
+    dependencies.logger.error({ err, route: routePath(context) }, 'Request failed');
+    const error = isDatabaseUnavailable(err)
+      ? new ApiError('unavailable', 'Muster is briefly unavailable. Try again shortly.')
+      : new ApiError('internal_error', 'Something went wrong on our side. Try again shortly.');
+    return error.toResponse();
+  });
+  return app;
+}

@@ -1,0 +1,9 @@
+id: bench-press
+name: Bench press
+kind: barbell
+isMaxTracked: true
+cues:
+  - Feet planted, shoulders back
+  - Lower to the lower chest
+  - Forearms vertical
+  - Press up and slightly back

@@ -1,0 +1,8 @@
+id: burpee
+name: Burpee
+kind: bodyweight
+cues:
+  - Hands to the floor
+  - Jump the feet back
+  - Jump the feet in
+  - Stand and jump

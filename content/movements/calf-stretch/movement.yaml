@@ -1,0 +1,8 @@
+id: calf-stretch
+name: Calf stretch
+kind: mobility
+cues:
+  - Step one foot well back
+  - Keep that heel down
+  - Lean toward the wall
+  - Breathe slowly

@@ -1,0 +1,8 @@
+id: cat-cow
+name: Cat-cow
+kind: mobility
+cues:
+  - Start on hands and knees
+  - Breathe out and round the back
+  - Breathe in and arch
+  - Move slowly

@@ -1,0 +1,8 @@
+id: hanging-knee-raise
+name: Hanging knee raise
+kind: bodyweight
+cues:
+  - Hang with long arms
+  - Lift the knees above the hips
+  - Do not swing
+  - Lower slowly

@@ -1,0 +1,8 @@
+id: hike
+name: Hike
+kind: cardio
+cues:
+  - Settle into an all-day pace
+  - Look a few steps ahead
+  - Shorten your stride on slopes
+  - Eat and drink on the move

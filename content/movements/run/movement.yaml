@@ -1,0 +1,8 @@
+id: run
+name: Run
+kind: run
+cues:
+  - Run tall and relaxed
+  - Land under your hips
+  - Take quick, light steps
+  - Swing the arms front to back

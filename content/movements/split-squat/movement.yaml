@@ -1,0 +1,8 @@
+id: split-squat
+name: Split squat
+kind: implement
+cues:
+  - Take a long stance
+  - Drop the back knee straight down
+  - Keep the front heel down
+  - Drive through the front foot

@@ -1,0 +1,8 @@
+id: suitcase-carry
+name: Suitcase carry
+kind: implement
+cues:
+  - Hold one weight at your side
+  - Keep the shoulders level
+  - Do not lean
+  - Walk a straight line
