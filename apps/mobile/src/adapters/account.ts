@@ -1,0 +1,3 @@
+import type { AccountPorts } from '../ports/account';
+
+export const accountAdapters: AccountPorts = {};

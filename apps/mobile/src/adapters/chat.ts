@@ -1,0 +1,3 @@
+import type { ChatPorts } from '../ports/chat';
+
+export const chatAdapters: ChatPorts = {};

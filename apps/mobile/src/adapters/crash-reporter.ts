@@ -1,0 +1,3 @@
+import type { CrashReporter } from '../ports/platform';
+
+export const crashReporter: CrashReporter = { recordError: (error) => console.error(error) };

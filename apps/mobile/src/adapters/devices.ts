@@ -1,0 +1,3 @@
+import type { DevicePorts } from '../ports/devices';
+
+export const deviceAdapters: DevicePorts = {};

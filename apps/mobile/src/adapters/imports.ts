@@ -1,0 +1,3 @@
+import type { ImportPorts } from '../ports/imports';
+
+export const importAdapters: ImportPorts = {};

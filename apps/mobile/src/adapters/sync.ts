@@ -1,0 +1,3 @@
+import type { SyncPorts } from '../ports/sync';
+
+export const syncAdapters: SyncPorts = {};

@@ -1,0 +1,3 @@
+import type { VideoPorts } from '../ports/videos';
+
+export const videoAdapters: VideoPorts = {};

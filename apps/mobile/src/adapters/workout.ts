@@ -1,0 +1,3 @@
+import type { WorkoutPorts } from '../ports/workout';
+
+export const workoutAdapters: WorkoutPorts = {};

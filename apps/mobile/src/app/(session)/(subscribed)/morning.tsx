@@ -1,0 +1,1 @@
+export { MorningEntryScreen as default } from '../../../features/readiness/MorningEntryScreen';

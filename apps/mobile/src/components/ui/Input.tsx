@@ -1,0 +1,42 @@
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { colors, fonts, radii, sizes, spacing } from '../theme';
+
+export interface InputProps extends Omit<TextInputProps, 'onChange'> {
+  /** Spoken, not shown. */
+  label: string;
+  onChange: (text: string) => void;
+  isInvalid?: boolean;
+}
+
+export function Input({ label, onChange, isInvalid, style, ...props }: InputProps) {
+  return (
+    <TextInput
+      aria-label={label}
+      keyboardAppearance="dark"
+      placeholderTextColor={colors.muted}
+      selectionColor={colors.accent}
+      // On iOS this adds a Done button to number pads, which have no return key.
+      enterKeyHint={props.multiline ? 'enter' : 'done'}
+      {...props}
+      onChangeText={onChange}
+      style={[styles.input, isInvalid && styles.invalid, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minWidth: 0,
+    minHeight: sizes.control,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.inactive,
+    borderRadius: radii.control,
+    backgroundColor: colors.raised,
+    color: colors.text,
+    fontFamily: fonts.regular,
+    fontSize: 17,
+  },
+  invalid: { borderColor: colors.redText },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { Column } from './Column';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  eyebrow?: ReactNode;
+  /** Shows a back button. Most screens pass `goBack`. */
+  onBack?: () => void;
+  /** An icon button in place of the back button. */
+  leading?: ReactNode;
+  action?: ReactNode;
+}
+
+export function ScreenHeader({ title, eyebrow, onBack, leading, action }: ScreenHeaderProps) {
+  const leadingControl = onBack ? (
+    <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+  ) : (
+    leading
+  );
+  return (
+    <Row gap="xs" style={[styles.header, leadingControl ? styles.withLeadingControl : null]}>
+      {leadingControl}
+      <Column fill>
+        {eyebrow ? (
+          <Text variant="label" color="muted">
+            {eyebrow}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+      </Column>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.lg, paddingBottom: spacing.sm },
+  withLeadingControl: { paddingLeft: spacing.xs },
+});

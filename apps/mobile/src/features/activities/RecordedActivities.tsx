@@ -1,0 +1,3 @@
+export function RecordedActivities() {
+  return null;
+}

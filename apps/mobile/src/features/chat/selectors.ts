@@ -1,0 +1,3 @@
+import type { RootState } from '../../store/types';
+
+export const selectUnreadCount = (_state: RootState): number => 0;

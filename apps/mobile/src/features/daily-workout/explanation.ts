@@ -1,0 +1,99 @@
+import { sortBy } from '@muster/core/lib/arrays';
+import { roundHalfUp, sumBy } from '@muster/core/lib/math';
+import { formatList } from '@muster/core/lib/text';
+import {
+  listWeightedComponents,
+  type Factor,
+  type ReadinessReport,
+} from '@muster/core/readiness/score';
+import type { Adjustment } from '@muster/core/training/adjustment';
+import type { PrescribedStep, Prescription } from '@muster/core/training/prescription';
+import {
+  REDUCED_LOAD_FACTOR,
+  REDUCED_VOLUME_FACTOR,
+  isFixedTimeBlock,
+} from '@muster/core/training/reduction';
+import { calculateWorkoutTotals } from '@muster/core/training/totals';
+import type { DailyWorkout } from './selectors';
+
+export const ADJUSTMENT_LABELS: Record<Adjustment, string> = {
+  none: 'As written',
+  reduced: 'Reduced',
+  recovery: 'Recovery',
+};
+
+/** Each component's value on an ordinary day. */
+const NEUTRAL_COMPONENTS: Record<Factor, number> = { hrv: 50, rhr: 50, sleep: 100, load: 100 };
+
+const CAUSES: Record<Factor, string> = {
+  hrv: 'Your HRV is lower than usual',
+  rhr: 'Your resting heart rate is higher than usual',
+  sleep: 'You are short of sleep',
+  load: 'You have trained more than usual this week',
+};
+
+function describeMainCause(readiness: ReadinessReport): string {
+  const [mainComponent] = sortBy(
+    listWeightedComponents(readiness),
+    ({ factor, value, weight }) => (value - NEUTRAL_COMPONENTS[factor]) * weight,
+  );
+  const isBelowNeutral =
+    mainComponent && mainComponent.value < NEUTRAL_COMPONENTS[mainComponent.factor];
+  return isBelowNeutral ? CAUSES[mainComponent.factor] : `Your score is ${readiness.band}`;
+}
+
+function formatReduction(factor: number): string {
+  return `${roundHalfUp((1 - factor) * 100)}%`;
+}
+
+function sumOverSteps(
+  { blocks }: Prescription,
+  getValue: (step: PrescribedStep) => number,
+): number {
+  return sumBy(
+    blocks.flatMap((block) => block.steps),
+    getValue,
+  );
+}
+
+/** Names only the reductions that change this workout. */
+function describeReduction({ none, reduced }: DailyWorkout['prescriptions']): string {
+  const isLower = (getValue: (step: PrescribedStep) => number) =>
+    sumOverSteps(reduced, getValue) < sumOverSteps(none, getValue);
+  const setFactor =
+    calculateWorkoutTotals(reduced).workingSetCount / calculateWorkoutTotals(none).workingSetCount;
+  const hasContinuousWork = none.blocks.some(
+    (block) =>
+      block.role === 'main' &&
+      (isFixedTimeBlock(block) || block.steps.some((step) => step.kind === 'steady')),
+  );
+
+  const changes: string[] = [];
+  if (setFactor < 1) changes.push(`${formatReduction(setFactor)} fewer sets`);
+  else if (hasContinuousWork) changes.push(`${formatReduction(REDUCED_VOLUME_FACTOR)} less volume`);
+  if (isLower((step) => (step.kind === 'sets' ? step.loadKg : step.packKg) ?? 0)) {
+    changes.push(`${formatReduction(REDUCED_LOAD_FACTOR)} less load`);
+  }
+  if (isLower((step) => (step.kind === 'sets' ? 0 : step.zone))) changes.push('an easier effort');
+  return changes.length > 0 ? `today has ${formatList(changes)}` : 'keep the effort easy today';
+}
+
+/** One sentence that says why the workout is, or is not, adjusted. */
+export function explainAdjustment(daily: DailyWorkout): string {
+  const { readiness, workout, adjustment, suggestedAdjustment } = daily;
+  const staysDue = adjustment === 'recovery' && (workout.isKey || workout.isTest);
+  const postponement = staysDue ? ` ${workout.title} waits for your next training day.` : '';
+
+  if (adjustment !== suggestedAdjustment) {
+    return `You chose “${ADJUSTMENT_LABELS[adjustment]}” in place of “${ADJUSTMENT_LABELS[suggestedAdjustment]}”.${postponement}`;
+  }
+  if (readiness.band === 'unknown') return 'There is no score today, so the workout is as written.';
+  if (readiness.band === 'green') return 'You are ready. Train as written.';
+
+  const cause = describeMainCause(readiness);
+  if (readiness.band === 'red') return `${cause}, so today is a recovery session.${postponement}`;
+  if (workout.isTest) {
+    return `${cause}, and a test is never scaled. Do it as written, or leave it for your next training day.`;
+  }
+  return `${cause}, so ${describeReduction(daily.prescriptions)}.`;
+}

@@ -1,0 +1,3 @@
+export function DeviceBanner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function FuelScreen() {
+  return <Screen title="Fuel">{null}</Screen>;
+}

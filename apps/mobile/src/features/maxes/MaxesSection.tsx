@@ -1,0 +1,3 @@
+export function MaxesSection() {
+  return null;
+}

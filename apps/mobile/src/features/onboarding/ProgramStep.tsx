@@ -1,0 +1,32 @@
+import type { ProgramSummary } from '@muster/core/catalogue/program';
+import { formatCount, joinDetails } from '@muster/core/lib/text';
+import { Badge } from '../../components/ui/Badge';
+import { Column } from '../../components/ui/Column';
+import { OptionCard } from '../../components/ui/OptionCard';
+
+interface ProgramStepProps {
+  /** The recommended program first. */
+  programs: readonly ProgramSummary[];
+  selectedId: string | undefined;
+  onSelect: (programId: string) => void;
+}
+
+export function ProgramStep({ programs, selectedId, onSelect }: ProgramStepProps) {
+  return (
+    <Column role="radiogroup" aria-label="Program" gap="sm">
+      {programs.map(({ id, title, summary, weeks, daysPerWeek }, index) => {
+        const facts = joinDetails(formatCount(weeks, 'week'), `${daysPerWeek} days a week`);
+        return (
+          <OptionCard
+            key={id}
+            title={title}
+            subtitle={id === selectedId ? `${facts}\n${summary}` : facts}
+            badge={index === 0 ? <Badge label="Recommended" tone="accent" /> : null}
+            isSelected={id === selectedId}
+            onPress={() => onSelect(id)}
+          />
+        );
+      })}
+    </Column>
+  );
+}

@@ -1,0 +1,71 @@
+import {
+  getProgramEndpoint,
+  listMovementsEndpoint,
+  listProgramsEndpoint,
+} from '@muster/core/catalogue/endpoints';
+import { movementSchema } from '@muster/core/catalogue/movement';
+import { programSchema, programSummarySchema } from '@muster/core/catalogue/program';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
+import { defineSlice } from '../../store/slice-definition';
+import type { AppThunk } from '../../store/types';
+
+/** Bounds the storage row: a whole program takes up to about 150 kB. */
+const MAX_STORED_PROGRAMS = 3;
+
+const catalogueStateSchema = z.object({
+  summaries: z.array(programSummarySchema),
+  /** Most recently fetched first. */
+  programs: z.array(programSchema),
+  movements: z.array(movementSchema),
+});
+type CatalogueState = z.infer<typeof catalogueStateSchema>;
+
+declare module '../../store/types' {
+  interface RootState {
+    catalogue: CatalogueState;
+  }
+}
+
+const initialState: CatalogueState = { summaries: [], programs: [], movements: [] };
+
+const catalogueSlice = createSlice({
+  name: 'catalogue',
+  initialState,
+  reducers: { catalogueReceived: (_state, { payload }: PayloadAction<CatalogueState>) => payload },
+  selectors: {
+    selectProgramSummaries: (state) => state.summaries,
+    selectStoredPrograms: (state) => state.programs,
+    selectMovements: (state) => state.movements,
+  },
+});
+
+export const { selectProgramSummaries, selectStoredPrograms, selectMovements } =
+  catalogueSlice.selectors;
+
+export const catalogueSliceDefinition = defineSlice(catalogueSlice, {
+  retention: 'cache',
+  schema: catalogueStateSchema,
+});
+
+/** Fetches the summaries, the movements and the whole of each program in `programIds`. */
+export function fetchCatalogue(programIds: readonly string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api }) => {
+    const ids = [...new Set(programIds)].slice(0, MAX_STORED_PROGRAMS);
+    const [summaries, ...fetched] = await Promise.all([
+      api.request(listProgramsEndpoint, {}),
+      ...ids.map((id) => api.request(getProgramEndpoint, { params: { id } })),
+    ]);
+    // Fetched last, so that it holds every movement that those programs name.
+    const movements = await api.request(listMovementsEndpoint, {});
+
+    const retained = selectStoredPrograms(getState()).filter(({ id }) => !ids.includes(id));
+    dispatch(
+      catalogueSlice.actions.catalogueReceived({
+        summaries: summaries.items,
+        programs: [...fetched, ...retained].slice(0, MAX_STORED_PROGRAMS),
+        movements: movements.items,
+      }),
+    );
+  };
+}

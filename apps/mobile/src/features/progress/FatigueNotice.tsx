@@ -1,0 +1,3 @@
+export function FatigueNotice() {
+  return null;
+}

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { formatLongDate } from '@muster/core/lib/dates';
+import { metricValuesSchema } from '@muster/core/readiness/metric';
+import { useForm } from 'react-hook-form';
+import { goBack } from '../../components/navigation';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { DateField } from '../../components/ui/DateField';
+import { DurationField } from '../../components/ui/DurationField';
+import { LoadingState } from '../../components/ui/LoadingState';
+import { NumberField } from '../../components/ui/NumberField';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { showToast } from '../../components/ui/ToastHost';
+import { useAsyncAction } from '../../hooks/use-async-action';
+import { useDateParam } from '../../hooks/use-date-param';
+import { useField } from '../../hooks/use-field';
+import { selectToday } from '../../store/app-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { saveRecords } from '../../sync/writes';
+import { useReadinessFacts } from './use-readiness-facts';
+
+const entrySchema = metricValuesSchema.pick({ sleepMinutes: true, restingHr: true, hrvMs: true });
+const newEntrySchema = entrySchema.refine(
+  (entry) => Object.values(entry).some((value) => value !== null),
+  {
+    path: ['sleepMinutes'],
+    message: 'Enter your sleep, resting pulse or HRV.',
+  },
+);
+
+export function MorningEntryScreen() {
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
+  const [date, setDate] = useDateParam();
+  const { facts, errorMessage, retry } = useReadinessFacts({ from: date, to: date });
+  const existing = facts?.allMetrics.find(
+    (metric) => metric.date === date && metric.source === 'manual',
+  );
+
+  const { control, handleSubmit } = useForm({
+    // An existing entry may be emptied, which removes its values from the score.
+    resolver: zodResolver(existing ? entrySchema : newEntrySchema),
+    values: entrySchema.parse(existing ?? {}),
+    resetOptions: { keepDirtyValues: true },
+  });
+  const sleep = useField(control, 'sleepMinutes');
+  const restingHr = useField(control, 'restingHr');
+  const hrv = useField(control, 'hrvMs');
+
+  const save = useAsyncAction(
+    handleSubmit(async (values) => {
+      const isSaved = await dispatch(
+        saveRecords('metrics', [{ ...existing, ...values, date, source: 'manual' }]),
+      );
+      if (isSaved) showToast('Morning saved');
+      goBack();
+    }),
+  );
+
+  return (
+    <Screen
+      eyebrow={formatLongDate(date)}
+      title="Morning entry"
+      onBack={goBack}
+      footer={
+        <Button
+          variant="primary"
+          label="Save"
+          isDisabled={!facts}
+          isLoading={save.isPending}
+          onPress={save.run}
+        />
+      }
+    >
+      <Card gap="lg">
+        <DateField label="Morning of" value={date} max={today} onChange={setDate} />
+        <DurationField {...sleep} label="Sleep" unit="minutes" />
+        <NumberField
+          {...restingHr}
+          label="Resting pulse, bpm"
+          hint="Count for a minute before you get up."
+        />
+        <NumberField
+          {...hrv}
+          label="HRV, ms"
+          hint="If you measure it, use the same strap or app each day."
+        />
+      </Card>
+      {facts ? null : <LoadingState errorMessage={errorMessage} onRetry={retry} />}
+      <Text variant="small" color="muted">
+        Fill in what you know. When a wearable reports the same night, its figures come first.
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { getCompleteProfile } from '@muster/core/accounts/user';
+import { Stack } from 'expo-router';
+import { Provider } from 'react-redux';
+import { STACK_SCREEN_OPTIONS } from '../../components/navigation';
+import { LoadingState } from '../../components/ui/LoadingState';
+import { Screen, StatusBannerContext } from '../../components/ui/Screen';
+import { ServicesContext, useServices, useSessionState } from '../../session/context';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/types';
+import { selectUser } from '../../sync/selectors';
+import { selectLastSyncAt, selectServerUser, selectSyncFailure } from '../../sync/status-slice';
+import { StatusBanner } from '../sync/StatusBanner';
+
+/** After a sign-in, screens wait for the first pull to succeed or fail. A later launch does not. */
+function selectHasLocalData(state: RootState): boolean {
+  const hasAttemptedSync = selectLastSyncAt(state) !== null || selectSyncFailure(state) !== null;
+  return hasAttemptedSync && selectServerUser(state) !== null;
+}
+
+/** Routes in `(session)` that are not named here stay open to a lapsed subscriber. */
+function SessionStack() {
+  const user = useAppSelector(selectUser);
+  const isOnboarded = getCompleteProfile(user) !== null;
+
+  return (
+    <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+      <Stack.Protected guard={user.subscriptionActive && isOnboarded}>
+        <Stack.Screen name="(subscribed)" />
+      </Stack.Protected>
+      <Stack.Protected guard={user.subscriptionActive && !isOnboarded}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+      <Stack.Protected guard={!user.subscriptionActive}>
+        <Stack.Screen name="paywall" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+function LocalDataGate() {
+  const { synchronize } = useServices();
+  const hasLocalData = useAppSelector(selectHasLocalData);
+  const failure = useAppSelector(selectSyncFailure);
+  if (hasLocalData) return <SessionStack />;
+
+  return (
+    <Screen title="Muster">
+      <LoadingState
+        errorMessage={failure && 'Connect to the internet once to load your account.'}
+        onRetry={() => void synchronize()}
+      />
+    </Screen>
+  );
+}
+
+export function SessionLayout() {
+  const state = useSessionState();
+  if (state.status !== 'signedIn') return null;
+  const { store, services } = state.session;
+
+  return (
+    <Provider store={store}>
+      <ServicesContext value={services}>
+        <StatusBannerContext value={<StatusBanner />}>
+          <LocalDataGate />
+        </StatusBannerContext>
+      </ServicesContext>
+    </Provider>
+  );
+}

@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { ListRow } from '../../components/ui/ListRow';
+import { useServices } from '../../session/context';
+import { selectToday } from '../../store/app-slice';
+import { useAppSelector } from '../../store/hooks';
+import { selectLogs } from '../../sync/selectors';
+import { selectDailyWorkout } from '../daily-workout/selectors';
+import { LogRow } from '../history/LogRow';
+import { selectActiveEnrollment, selectActivePlan, selectEnrollments } from '../programs/selectors';
+import { StepBackOffer } from '../programs/StepBackOffer';
+import { WorkoutCard } from './WorkoutCard';
+
+function NoWorkoutCard() {
+  const { synchronize } = useServices();
+  const plan = useAppSelector(selectActivePlan);
+  const enrollment = useAppSelector(selectActiveEnrollment);
+  const hasPausedProgram = useAppSelector(selectEnrollments).some(
+    ({ status }) => status === 'paused',
+  );
+  const openPlan = () => router.navigate('/train?section=plan');
+
+  if (plan) {
+    return (
+      <EmptyState
+        icon="trophy-outline"
+        title={`${plan.program.title} is complete`}
+        message="See how far you came, and choose what is next."
+      >
+        <Button variant="primary" label="See your results" onPress={openPlan} />
+      </EmptyState>
+    );
+  }
+  if (enrollment) {
+    return (
+      <EmptyState
+        icon="cloud-download-outline"
+        title="Downloading your program"
+        message="It needs a connection once. After that it works without signal."
+      >
+        <Button label="Try again" onPress={() => void synchronize()} />
+      </EmptyState>
+    );
+  }
+  if (hasPausedProgram) {
+    return (
+      <EmptyState
+        icon="pause-circle-outline"
+        title="Your program is paused"
+        message="Resume it when you are ready, or start another."
+      >
+        <Button variant="primary" label="Open your plan" onPress={openPlan} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="barbell-outline"
+      title="No program yet"
+      message="Choose one, and Muster will fit each workout to your readiness."
+    >
+      <Button
+        variant="primary"
+        label="Choose a program"
+        onPress={() => router.navigate('/train?section=programs')}
+      />
+    </EmptyState>
+  );
+}
+
+export function TrainingSection() {
+  const today = useAppSelector(selectToday);
+  const todayLogs = useAppSelector(selectLogs).filter((log) => log.date === today);
+  const daily = useAppSelector(selectDailyWorkout);
+  const isRestDay = daily !== null && !daily.isDueToday && todayLogs.length === 0;
+
+  return (
+    <>
+      {todayLogs.length > 0 ? (
+        <Card label="Done today" gap="sm">
+          {todayLogs.map((log) => (
+            <LogRow key={log.id} log={log} />
+          ))}
+        </Card>
+      ) : null}
+      {isRestDay ? (
+        <Card>
+          <ListRow
+            icon="moon-outline"
+            title="Rest day"
+            subtitle="Nothing is planned. Eat well and get to bed on time."
+          />
+        </Card>
+      ) : null}
+      <StepBackOffer />
+      {daily ? <WorkoutCard daily={daily} /> : <NoWorkoutCard />}
+    </>
+  );
+}
