@@ -1,0 +1,3 @@
+import releaseConfig from '@muster/mobile/app.json';
+
+export default releaseConfig;

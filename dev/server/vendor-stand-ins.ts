@@ -1,0 +1,3 @@
+export async function startVendorStandIns(_publicUrl: string) {
+  return { environment: {}, stop: async () => {} };
+}

@@ -1,0 +1,5 @@
+import { runExpo } from '../support/expo';
+
+export default async function exportDevApp() {
+  if (!process.env.SKIP_WEB_EXPORT) await runExpo('dev', ['export', '--platform', 'web']);
+}

@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+import { execa } from 'execa';
+
+/** Runs the Expo CLI in a workspace directory, without network access or telemetry. */
+export function runExpo(workspace: 'dev' | 'apps/mobile', args: string[], env = {}) {
+  return execa('expo', args, {
+    cwd: fileURLToPath(new URL(`../../${workspace}`, import.meta.url)),
+    preferLocal: true,
+    env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NODE_ENV: 'production', ...env },
+  });
+}

@@ -1,0 +1,28 @@
+import { startDevServer, type DevServerOptions } from '@muster/dev/server/dev-server';
+import getPort from 'get-port';
+import { createScratchDatabase } from './database';
+
+export function getFreePort() {
+  return getPort({ host: '127.0.0.1' });
+}
+
+/** Starts the real server, with the dev stand-ins, on a scratch database without content. */
+export async function startTestServer(options: Partial<DevServerOptions> = {}) {
+  const database = await createScratchDatabase();
+  const server = await startDevServer({
+    ...options,
+    databaseUrl: database.url,
+    port: await getFreePort(),
+  });
+  return {
+    ...server,
+    db: server.dependencies.db,
+    databaseUrl: database.url,
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
