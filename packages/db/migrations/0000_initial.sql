@@ -10,6 +10,19 @@ CREATE TABLE "programs" (
 	"is_archived" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "content_media" (
+	"name" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_length" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "content_media_chunks" (
+	"media_name" text NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"bytes" "bytea" NOT NULL,
+	CONSTRAINT "content_media_chunks_media_name_chunk_index_pk" PRIMARY KEY("media_name","chunk_index")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -74,6 +87,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "content_media_chunks" ADD CONSTRAINT "content_media_chunks_media_name_content_media_name_fk" FOREIGN KEY ("media_name") REFERENCES "public"."content_media"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_versions" ADD CONSTRAINT "log_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
