@@ -1,5 +1,6 @@
 import type { Dependencies, ServerModule } from '../lib/module';
+import { createWriteRoute } from '../sync/write-route';
 
-export function createFuelModule(_dependencies: Dependencies): ServerModule {
-  return { routes: [] };
+export function createFuelModule({ db }: Dependencies): ServerModule {
+  return { routes: [createWriteRoute(db, 'mealLogs'), createWriteRoute(db, 'macroTargets')] };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Profile } from '../accounts/user';
-import { clamp, roundHalfUp } from '../lib/math';
+import { clamp, roundHalfUp, sumBy } from '../lib/math';
 
 export const KCAL_PER_GRAM = { protein: 4, carb: 4, fat: 9 };
 const PROTEIN_GRAMS_PER_KG = 2;
@@ -41,4 +41,22 @@ export function calculateMacroTarget(profile: BodyProfile, year: number): Macros
     carbG: roundHalfUp(carbKcal / KCAL_PER_GRAM.carb),
     fatG: roundHalfUp(fatKcal / KCAL_PER_GRAM.fat),
   };
+}
+
+function mapMacros(getValue: (key: keyof Macros) => number): Macros {
+  return {
+    kcal: getValue('kcal'),
+    proteinG: getValue('proteinG'),
+    carbG: getValue('carbG'),
+    fatG: getValue('fatG'),
+  };
+}
+
+export function sumMacros(items: readonly Macros[]): Macros {
+  return mapMacros((key) => sumBy(items, (item) => item[key]));
+}
+
+/** Whole numbers, negative where `eaten` exceeds `target`. */
+export function calculateRemainingMacros(target: Macros, eaten: Macros): Macros {
+  return mapMacros((key) => target[key] - roundHalfUp(eaten[key]));
 }
