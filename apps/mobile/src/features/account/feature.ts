@@ -1,3 +1,4 @@
 import type { Feature } from '../../store/types';
+import { notificationSliceDefinition } from './notification-slice';
 
-export const accountFeature: Feature = {};
+export const accountFeature: Feature = { slices: [notificationSliceDefinition] };
