@@ -19,7 +19,7 @@ export async function readMovements(directory: string): Promise<ContentSection<M
   const items: Movement[] = [];
   for (const file of files) {
     const movement = await readContentFile(file, movementFileSchema);
-    items.push({ ...movement, videoUrl: null, posterUrl: null });
+    items.push({ ...movement, videoUrl: null, posterUrl: null, isAnimated: false });
   }
   return { items, save: (tx) => replaceContent(tx, movements, items) };
 }

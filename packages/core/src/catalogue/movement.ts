@@ -22,6 +22,8 @@ export const movementSchema = z.object({
   isMaxTracked: z.boolean(),
   videoUrl: z.string().nullable(),
   posterUrl: z.string().nullable(),
+  /** False for filmed footage. */
+  isAnimated: z.boolean(),
 });
 export type Movement = z.infer<typeof movementSchema>;
 

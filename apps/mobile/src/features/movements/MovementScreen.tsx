@@ -1,0 +1,46 @@
+import type { MovementKind } from '@muster/core/catalogue/movement';
+import { useLocalSearchParams } from 'expo-router';
+import { goBack } from '../../components/navigation';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Screen } from '../../components/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { selectMovementsById } from '../programs/selectors';
+import { CuesCard } from './CuesCard';
+import { Demonstration } from './Demonstration';
+import { MovementMaxCard } from './MovementMaxCard';
+
+const KIND_LABELS: Record<MovementKind, string> = {
+  barbell: 'Barbell',
+  implement: 'Free weight',
+  bodyweight: 'Bodyweight',
+  mobility: 'Mobility',
+  run: 'Running',
+  ruck: 'Rucking',
+  climb: 'Climbing',
+  cardio: 'Endurance',
+};
+
+export function MovementScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const movement = useAppSelector(selectMovementsById).get(id);
+
+  if (!movement) {
+    return (
+      <Screen title="Movement" onBack={goBack}>
+        <EmptyState
+          icon="barbell-outline"
+          title="Movement not found"
+          message="It is not on this phone. Connect to the internet, then open it from your workout."
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen eyebrow={KIND_LABELS[movement.kind]} title={movement.name} onBack={goBack}>
+      <Demonstration key={movement.videoUrl} movement={movement} />
+      <CuesCard cues={movement.cues} />
+      {movement.isMaxTracked ? <MovementMaxCard movementId={movement.id} /> : null}
+    </Screen>
+  );
+}
