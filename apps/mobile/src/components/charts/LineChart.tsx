@@ -1,22 +1,18 @@
 import { sortBy } from '@muster/core/lib/arrays';
-import { formatDate, type LocalDate } from '@muster/core/lib/dates';
+import { countDaysBetween, formatDate } from '@muster/core/lib/dates';
+import { formatNumber } from '@muster/core/units/format';
 import { scaleLinear } from 'd3-scale';
-import { line } from 'd3-shape';
 import { useState } from 'react';
-import { Circle, Path, Rect, Text as SvgText } from 'react-native-svg';
-import { colors, fonts, tones, type ColorName } from '../theme';
+import { Circle, Path } from 'react-native-svg';
+import { colors, type ColorName } from '../theme';
 import { ChartFrame } from './ChartFrame';
+import { PLOT_PADDING, TICK_COUNT } from './geometry';
+import { LinePlot, type LinePoint, type ValueRange } from './LinePlot';
 
-const HEIGHT = 110;
-const PADDING = 8;
-const AXIS_WIDTH = 44;
-const TICK_COUNT = 3;
-
-export interface LinePoint {
-  date: LocalDate;
-  /** Null leaves a gap. */
-  value: number | null;
-}
+const DEFAULT_HEIGHT = 110;
+const MARKER_RADIUS = 6;
+/** Dates carry their year once the series spans this many days. */
+const LONG_RANGE_DAYS = 180;
 
 interface LineChartProps {
   /** In date order. */
@@ -24,75 +20,69 @@ interface LineChartProps {
   summary: string;
   /** Formats a value with its unit. */
   formatValue: (value: number) => string;
-  shadedRange?: [min: number, max: number];
+  /** Defaults to a plain number. */
+  formatTick?: (value: number) => string;
+  shadedRange?: ValueRange;
   /** The colour of the dot on the touched point, or else on the last one. */
   markerColor?: ColorName;
+  /** Draws smaller values higher, so that a faster time reads as better. */
+  isInverted?: boolean;
+  height?: number;
 }
 
-export function LineChart({ points, shadedRange, markerColor = 'info', ...props }: LineChartProps) {
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+function createScaleY({ points, shadedRange, isInverted }: LineChartProps, height: number) {
+  const values = points
+    .flatMap(({ value, sample, range }) => [value, sample, ...(range ?? shadedRange ?? [])])
+    .filter((value) => typeof value === 'number');
+  const [top, bottom] = [PLOT_PADDING, height - PLOT_PADDING];
+  return scaleLinear(
+    [Math.min(...values), Math.max(...values)],
+    isInverted ? [top, bottom] : [bottom, top],
+  );
+}
+
+export function LineChart(props: LineChartProps) {
+  const { points, formatValue, formatTick, markerColor = 'info', height = DEFAULT_HEIGHT } = props;
+  const [touchFraction, setTouchFraction] = useState<number>();
   const [first] = points;
   const last = points.at(-1);
   if (!first || !last) return null;
 
-  const values = [...points.flatMap((point) => point.value ?? []), ...(shadedRange ?? [])];
-  const scaleY = scaleLinear(
-    [Math.min(...values), Math.max(...values)],
-    [HEIGHT - PADDING, PADDING],
-  );
-  const timeDomain = [Date.parse(first.date), Date.parse(last.date)];
-  const selected = points.find((point) => point.date === selectedDate);
+  const scaleY = createScaleY(props, height);
+  const scaleTime = scaleLinear([Date.parse(first.date), Date.parse(last.date)], [0, 1]);
+  const getFraction = (point: LinePoint) => scaleTime(Date.parse(point.date));
+  const isLongRange = countDaysBetween(first.date, last.date) >= LONG_RANGE_DAYS;
+  const formatLabel = ({ date }: LinePoint) =>
+    formatDate(date, isLongRange ? 'D MMM YYYY' : 'D MMM');
+
+  // Of points that share a date, the last is selected.
+  const selected =
+    touchFraction === undefined
+      ? undefined
+      : sortBy(points, (point) => -Math.abs(getFraction(point) - touchFraction)).at(-1);
   const marked = selected ?? last;
 
-  function createScaleX(width: number) {
-    const scale = scaleLinear(timeDomain, [AXIS_WIDTH, width - PADDING]);
-    return (point: LinePoint) => scale(Date.parse(point.date));
-  }
-
-  function handleTouch(x: number, width: number) {
-    const scaleX = createScaleX(width);
-    setSelectedDate(sortBy(points, (point) => Math.abs(scaleX(point) - x))[0]?.date);
-  }
-
-  function renderLine(width: number) {
-    const scaleX = createScaleX(width);
-    const buildPath = line<LinePoint>(scaleX, (point) => scaleY(point.value ?? 0)).defined(
-      (point) => point.value !== null,
-    );
+  function renderPlot(plotWidth: number) {
+    const scaleX = (point: LinePoint) =>
+      PLOT_PADDING + getFraction(point) * (plotWidth - 2 * PLOT_PADDING);
     return (
       <>
-        {shadedRange ? (
-          <Rect
-            x={AXIS_WIDTH}
-            y={scaleY(shadedRange[1])}
-            width={width - AXIS_WIDTH}
-            height={scaleY(shadedRange[0]) - scaleY(shadedRange[1])}
-            rx={4}
-            fill={tones.info.backgroundColor}
-          />
-        ) : null}
-        {scaleY.ticks(TICK_COUNT).map((tick) => (
-          <SvgText
-            key={tick}
-            x={0}
-            y={scaleY(tick) + 4}
-            fill={colors.muted}
-            fontFamily={fonts.regular}
-            fontSize={12}
-          >
-            {tick}
-          </SvgText>
-        ))}
-        <Path
-          d={buildPath(points) ?? ''}
-          fill="none"
-          stroke={colors.info}
-          strokeWidth={2}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+        {selected ? <Path d={`M${scaleX(selected)},0V${height}`} stroke={colors.outline} /> : null}
+        <LinePlot
+          points={points}
+          defaultRange={props.shadedRange}
+          scaleX={scaleX}
+          scaleY={scaleY}
         />
         {marked.value === null ? null : (
-          <Circle cx={scaleX(marked)} cy={scaleY(marked.value)} r={5} fill={colors[markerColor]} />
+          <Circle
+            cx={scaleX(marked)}
+            cy={scaleY(marked.value)}
+            r={MARKER_RADIUS}
+            fill={colors[markerColor]}
+            stroke={colors.card}
+            strokeWidth={2}
+          />
         )}
       </>
     );
@@ -100,16 +90,22 @@ export function LineChart({ points, shadedRange, markerColor = 'info', ...props 
 
   return (
     <ChartFrame
-      height={HEIGHT}
+      height={height}
       summary={props.summary}
-      startLabel={formatDate(first.date)}
-      endLabel={formatDate(last.date)}
+      ticks={scaleY.ticks(TICK_COUNT).map((value) => ({
+        label: formatTick ? formatTick(value) : formatNumber(value, 2),
+        y: scaleY(value),
+      }))}
+      startLabel={formatLabel(first)}
+      endLabel={formatLabel(last)}
       readout={
-        selected &&
-        `${formatDate(selected.date)}: ${selected.value === null ? 'no data' : props.formatValue(selected.value)}`
+        selected && {
+          text: `${formatLabel(selected)}: ${selected.value === null ? 'no data' : formatValue(selected.value)}`,
+          fraction: getFraction(selected),
+        }
       }
-      onTouch={handleTouch}
-      renderContent={renderLine}
+      onTouch={setTouchFraction}
+      renderPlot={renderPlot}
     />
   );
 }
