@@ -22,3 +22,7 @@ export function sortMaxes(maxes: readonly Max[]): Max[] {
 export function indexCurrentMaxes(maxes: readonly Max[]): Map<string, Max> {
   return new Map(sortMaxes(maxes).map((max) => [max.movementId, max]));
 }
+
+export function findBestMax(maxes: readonly Max[]): Max | undefined {
+  return sortBy(maxes, (max) => max.valueKg).at(-1);
+}
