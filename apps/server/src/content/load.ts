@@ -3,6 +3,7 @@ import { runTransaction, type Database } from '@muster/db/client';
 import { readMovements } from '../catalogue/movement-content';
 import { readPrograms } from '../catalogue/program-content';
 import { readRecipes } from '../fuel/recipe-content';
+import { OperatorError } from '../lib/errors';
 
 export const DEFAULT_CONTENT_DIRECTORY = fileURLToPath(
   new URL('../../../../content', import.meta.url),
@@ -12,14 +13,21 @@ export async function readContent(directory = DEFAULT_CONTENT_DIRECTORY) {
   const movements = await readMovements(directory);
   return {
     movements,
-    programs: await readPrograms(directory),
+    programs: await readPrograms(directory, movements.items),
     recipes: await readRecipes(directory),
   };
+}
+
+/** Throws if a program fails a progression check that it does not waive. */
+export function assertProgression({ programs }: Awaited<ReturnType<typeof readContent>>): void {
+  const problems = programs.reviewed.flatMap((reviewed) => reviewed.problems);
+  if (problems.length > 0) throw new OperatorError(problems.join('\n'));
 }
 
 /** Validates everything, then writes it in one transaction. Returns a line per change. */
 export async function loadContent(db: Database, directory?: string): Promise<string[]> {
   const content = await readContent(directory);
+  assertProgression(content);
   return runTransaction(db, async (tx) => {
     const changes: string[] = [];
     for (const section of Object.values(content)) changes.push(...(await section.save(tx)));

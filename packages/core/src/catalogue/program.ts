@@ -50,7 +50,17 @@ export const programSummarySchema = z.object({
 });
 export type ProgramSummary = z.infer<typeof programSummarySchema>;
 
+/** What the athlete is assumed to have done in the month before week 1. */
+const entrySchema = z.object({
+  weeklyDurationSec: z.number().positive(),
+  longestRunSec: z.number().positive().optional(),
+  longestWalkM: z.number().positive().optional(),
+  packKg: z.number().positive().optional(),
+  weeklyGainM: z.number().positive().optional(),
+});
+
 export const programSchema = programSummarySchema.extend({
+  entry: entrySchema,
   /** In week and day order. */
   workouts: z.array(plannedWorkoutSchema),
   recoveryWorkout: workoutSchema,

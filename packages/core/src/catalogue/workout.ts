@@ -102,3 +102,10 @@ export const plannedWorkoutSchema = workoutSchema.extend({
   phase: phaseSchema,
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
+
+/** The step that a test or a goal event times: the first steady step of a main block. */
+export function findTimedStep({ blocks }: Workout): EnduranceStep | undefined {
+  return blocks
+    .flatMap(({ role, steps }) => (role === 'main' ? steps : []))
+    .find((step) => step.kind === 'steady');
+}

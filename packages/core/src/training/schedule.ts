@@ -56,7 +56,7 @@ function listRemainingWorkouts({ workouts, enrollment, logs }: ScheduleInputs): 
   );
 }
 
-function isTrainingDate(date: LocalDate, enrollment: Enrollment): boolean {
+export function isTrainingDate(date: LocalDate, enrollment: Enrollment): boolean {
   if (enrollment.dayOverride?.date === date) return enrollment.dayOverride.workoutId !== null;
   return date === enrollment.startDate || enrollment.trainingWeekdays.includes(getWeekday(date));
 }
