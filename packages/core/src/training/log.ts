@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_BLOCKS_PER_WORKOUT } from '../catalogue/workout';
 import {
   createTextSchema,
   instantSchema,
@@ -6,10 +7,13 @@ import {
   slugSchema,
   uuidSchema,
 } from '../lib/schemas';
+import { clockTypeSchema } from '../player/clock';
 import { adjustmentSchema } from './adjustment';
 import { prescriptionSchema } from './prescription';
 
 export const MAX_SETS_PER_LOG = 500;
+export const MAX_DURATION_MIN = 10_080;
+export const MAX_ROUND_COUNT = 200;
 
 export const loggedSetSchema = z.object({
   movementId: slugSchema,
@@ -17,6 +21,8 @@ export const loggedSetSchema = z.object({
   movementName: createTextSchema(80).nullish(),
   /** True for a run, ruck or climb. Such sets count toward the endurance totals. */
   isEndurance: z.boolean().nullish(),
+  /** True for a set of a warm-up, cool-down or mobility block. */
+  isPreparatory: z.boolean().nullish(),
   reps: z.int('Reps must be a whole number up to 1,000.').min(0).max(1000).nullish(),
   loadKg: z.number('Check the load.').min(0).max(1000).nullish(),
   rpe: z.number('RPE must be from 1 to 10.').min(1).max(10).nullish(),
@@ -27,6 +33,42 @@ export const loggedSetSchema = z.object({
   averageHr: z.number('Heart rate must be from 30 to 250.').min(30).max(250).nullish(),
 });
 export type LoggedSet = z.infer<typeof loggedSetSchema>;
+
+/** The figures of a set that the athlete can enter. */
+export const setValuesSchema = loggedSetSchema.omit({
+  movementId: true,
+  movementName: true,
+  isEndurance: true,
+  isPreparatory: true,
+});
+export type SetValues = z.infer<typeof setValuesSchema>;
+
+export const setFieldSchema = setValuesSchema.keyof();
+export type SetField = z.infer<typeof setFieldSchema>;
+
+/** Undefined when a log can hold `value` in `field`. */
+export function getSetValueError(field: SetField, value: number | null): string | undefined {
+  return setValuesSchema.shape[field].safeParse(value).error?.issues[0]?.message;
+}
+
+/** Returns `value` if a log can hold it in `field`, and otherwise null. */
+export function sanitizeSetValue(field: SetField, value: number | null): number | null {
+  return getSetValueError(field, value) === undefined ? value : null;
+}
+
+/** What the clock of one prescribed block measured. */
+export const clockResultSchema = z.object({
+  blockIndex: z.int().min(0).max(MAX_BLOCKS_PER_WORKOUT),
+  title: createTextSchema(60),
+  type: clockTypeSchema,
+  durationSec: z
+    .number()
+    .min(0)
+    .max(MAX_DURATION_MIN * 60),
+  /** Counted only by an AMRAP. */
+  roundCount: z.int().min(0).max(MAX_ROUND_COUNT),
+});
+export type ClockResult = z.infer<typeof clockResultSchema>;
 
 export const logKindSchema = z.enum([
   'strength',
@@ -44,9 +86,10 @@ export type LogKind = z.infer<typeof logKindSchema>;
 export const logContentSchema = z.object({
   date: localDateSchema,
   adjustment: adjustmentSchema,
-  durationMin: z.int('Enter the minutes, up to 10,080.').min(0).max(10_080),
+  durationMin: z.int('Enter the minutes, up to 10,080.').min(0).max(MAX_DURATION_MIN),
   sessionRpe: z.int('Choose how hard it felt, from 1 to 10.').min(1).max(10),
   sets: z.array(loggedSetSchema).max(MAX_SETS_PER_LOG),
+  clockResults: z.array(clockResultSchema).max(MAX_BLOCKS_PER_WORKOUT).nullish(),
   title: createTextSchema(80).nullish(),
   /** Set on a log that did not come from a program. */
   kind: logKindSchema.nullish(),

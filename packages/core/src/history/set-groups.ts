@@ -1,0 +1,30 @@
+import type { LoggedSet } from '../training/log';
+
+export interface SetGroup<Item = LoggedSet> {
+  movementName: string;
+  /** The index of the group's first set in the log. */
+  startIndex: number;
+  sets: [Item, ...Item[]];
+}
+
+/** A log written through the API may lack `movementName`. "back-squat" then reads "Back squat". */
+export function getMovementName({ movementName, movementId }: LoggedSet): string {
+  const words = movementId.replaceAll('-', ' ');
+  return movementName || words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** Groups consecutive sets of one movement. A warm-up is kept apart from the working sets. */
+export function groupConsecutiveSets<Item extends LoggedSet>(
+  sets: readonly Item[],
+): SetGroup<Item>[] {
+  const groups: SetGroup<Item>[] = [];
+  for (const [index, set] of sets.entries()) {
+    const group = groups.at(-1);
+    const isSameGroup =
+      group?.sets[0].movementId === set.movementId &&
+      Boolean(group.sets[0].isPreparatory) === Boolean(set.isPreparatory);
+    if (isSameGroup) group.sets.push(set);
+    else groups.push({ movementName: getMovementName(set), startIndex: index, sets: [set] });
+  }
+  return groups;
+}

@@ -1,0 +1,65 @@
+import { groupBy } from '../lib/arrays';
+import { roundHalfUp } from '../lib/math';
+import { joinDetails } from '../lib/text';
+import type { Exercise, WorkoutDraft } from '../training/draft';
+import type { PrescribedStep } from '../training/prescription';
+import { REDUCED_LOAD_FACTOR } from '../training/reduction';
+import { formatStep, formatStepLoad, formatStepVolume } from '../training/step-format';
+import { formatClock, formatWeight } from '../units/format';
+import type { UnitSystem } from '../units/units';
+import { getExerciseBlock } from './draft-queries';
+
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+/** "A", or "B1" and "B2" in a superset or circuit. Empty outside the main blocks. */
+export function getExerciseLetter(draft: WorkoutDraft, exerciseId: number): string {
+  const mainExercises = draft.exercises.filter(
+    (exercise) => getExerciseBlock(draft, exercise).role === 'main',
+  );
+  const groups = groupBy(mainExercises, (exercise) => {
+    const block = getExerciseBlock(draft, exercise);
+    return block.format === 'straight' ? exercise : block;
+  });
+
+  for (const [groupIndex, members] of [...groups.values()].entries()) {
+    const memberIndex = members.findIndex(({ id }) => id === exerciseId);
+    if (memberIndex === -1) continue;
+    const letter = LETTERS.charAt(groupIndex % LETTERS.length);
+    return members.length > 1 ? `${letter}${memberIndex + 1}` : letter;
+  }
+  return '';
+}
+
+export function formatExerciseTitle(step: PrescribedStep): string {
+  return step.kind === 'sets' ? step.movementName : `${step.movementName}, zone ${step.zone}`;
+}
+
+/** The step with its set count as it now stands, after sets were added or removed. */
+function getCurrentStep({ step, sets, isGuided }: Exercise): PrescribedStep {
+  return isGuided || step.kind === 'steady' ? step : { ...step, sets: sets.length };
+}
+
+/** "4×6 · 80 kg" or "4.8 km · 18 kg pack". */
+export function formatExerciseSummary(exercise: Exercise, units: UnitSystem): string {
+  const step = getCurrentStep(exercise);
+  const hasPack = step.kind !== 'sets' && step.packKg !== undefined;
+  return `${formatStep(step, units)}${hasPack ? ' pack' : ''}`;
+}
+
+function formatLoadOrigin(step: PrescribedStep, isReduced: boolean, units: UnitSystem) {
+  if (step.kind !== 'sets') return undefined;
+  if (step.pctOfMax === undefined) return formatStepLoad(step, units);
+  const max = step.maxKg === undefined ? 'your max' : formatWeight(step.maxKg, units);
+  const reduction = isReduced ? `, less ${roundHalfUp((1 - REDUCED_LOAD_FACTOR) * 100)}%` : '';
+  return `${step.pctOfMax}% of ${max}${reduction}`;
+}
+
+/** "4×5 · 75% of 140 kg, less 10% · rest 2:30". */
+export function formatExerciseDetail(exercise: Exercise, isReduced: boolean, units: UnitSystem) {
+  const step = getCurrentStep(exercise);
+  return joinDetails(
+    formatStepVolume(step, units),
+    formatLoadOrigin(step, isReduced, units),
+    step.kind !== 'steady' && step.restSec ? `rest ${formatClock(step.restSec)}` : undefined,
+  );
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { clamp, roundHalfUp, sumBy } from '../lib/math';
+import type { DraftSet, Exercise, WorkoutDraft } from '../training/draft';
+import {
+  MAX_DURATION_MIN,
+  MAX_SETS_PER_LOG,
+  logContentSchema,
+  type LogContent,
+  type LoggedSet,
+} from '../training/log';
+import type { Prescription } from '../training/prescription';
+import { calculateWorkoutTotals } from '../training/totals';
+import { getExerciseBlock, isSetCompleted } from './draft-queries';
+import { stopTimer } from './stop-timer';
+
+/** A duration is queried above this many minutes and above twice the plan's estimate. */
+const MIN_UNUSUAL_DURATION_MIN = 240;
+
+export const finishFormSchema = logContentSchema
+  .pick({ sessionRpe: true, durationMin: true, notes: true })
+  .extend({ includesPendingSets: z.boolean() });
+export type FinishForm = z.infer<typeof finishFormSchema>;
+
+/**
+ * The time from Start to the last set, so that a forgotten Finish adds nothing. It is at least the
+ * sets' own time, for an outing that is typed in afterwards.
+ */
+export function suggestDurationMin(draft: WorkoutDraft, nowMs: number): number {
+  const startMs = Date.parse(draft.snapshot.startedAt);
+  const completedSets = stopTimer(draft, nowMs)
+    .exercises.flatMap(({ sets }) => sets)
+    .filter(isSetCompleted);
+  const lastSetMs = Math.max(startMs, ...completedSets.map((set) => set.completedAtMs ?? startMs));
+  const loggedSec = sumBy(completedSets, ({ values }) => values.durationSec ?? 0);
+  const durationSec = Math.max((lastSetMs - startMs) / 1000, loggedSec);
+  return clamp(roundHalfUp(durationSec / 60), 1, MAX_DURATION_MIN);
+}
+
+/** Such a duration is confirmed, never capped: long rucks are real. */
+export function isUnusualDuration(
+  durationMin: number,
+  prescription?: Prescription | null,
+): boolean {
+  const plannedMin = prescription ? calculateWorkoutTotals(prescription).durationSec / 60 : 0;
+  return durationMin > Math.max(MIN_UNUSUAL_DURATION_MIN, 2 * plannedMin);
+}
+
+/** A clock that was left running must not give a set more time than the confirmed session. */
+function limitSetDuration({ values, typedFields }: DraftSet, durationMin: number) {
+  const isTooLong = roundHalfUp((values.durationSec ?? 0) / 60) > durationMin;
+  return isTooLong && !typedFields.includes('durationSec')
+    ? { ...values, durationSec: durationMin * 60 }
+    : values;
+}
+
+function buildLoggedSets(
+  draft: WorkoutDraft,
+  exercise: Exercise,
+  { durationMin, includesPendingSets }: FinishForm,
+): LoggedSet[] {
+  const { step, sets, isSkipped } = exercise;
+  const { role } = getExerciseBlock(draft, exercise);
+  const includedSets = includesPendingSets && !isSkipped ? sets : sets.filter(isSetCompleted);
+  return includedSets.map((set) => ({
+    movementId: step.movementId,
+    movementName: step.movementName,
+    isEndurance: step.kind === 'sets' ? undefined : true,
+    isPreparatory: role === 'main' ? undefined : true,
+    ...limitSetDuration(set, durationMin),
+  }));
+}
+
+export function buildLogContent(draft: WorkoutDraft, form: FinishForm, nowMs: number): LogContent {
+  const stopped = stopTimer(draft, nowMs);
+  const sets = stopped.exercises.flatMap((exercise) => buildLoggedSets(stopped, exercise, form));
+  return {
+    ...draft.snapshot,
+    title: draft.snapshot.prescription.title,
+    durationMin: form.durationMin,
+    sessionRpe: form.sessionRpe,
+    notes: form.notes || undefined,
+    sets: sets.slice(0, MAX_SETS_PER_LOG),
+    clockResults: stopped.clockResults,
+  };
+}
