@@ -6,6 +6,7 @@ import { listRecords, putRecords } from '@muster/server/sync/records';
 import type { UserWrite } from '@muster/server/sync/user-write';
 import { saveLogVersion } from '@muster/server/training/save-log';
 import { calculateDailyVariation, createSampleMetric, type SampleBand } from '../sample-metrics';
+import { createSampleBenchmarks, createSampleMaxes } from './sample-results';
 
 export interface HistoryOptions {
   today: LocalDate;
@@ -49,7 +50,17 @@ function createSampleLog(date: LocalDate): LogContent | null {
   return { ...common, title: `Easy ${kind}`, kind, sessionRpe: 4, sets: [set] };
 }
 
-/** Fills in metrics up to today and logs up to yesterday. Dates that have a log keep it. */
+/** An athlete who has any max or benchmark keeps theirs and gets no more. */
+async function seedResults(write: UserWrite, today: LocalDate, dayCount: number) {
+  const maxes = await listRecords(write.tx, write.userId, 'maxes');
+  const benchmarks = await listRecords(write.tx, write.userId, 'benchmarks');
+  if (maxes.length > 0 || benchmarks.length > 0) return;
+
+  await putRecords(write, 'maxes', createSampleMaxes(today, dayCount));
+  await putRecords(write, 'benchmarks', createSampleBenchmarks(today, dayCount));
+}
+
+/** Fills in results, metrics up to today and logs up to yesterday. Dates that have a log keep it. */
 export async function seedHistory(write: UserWrite, { today, dayCount, band }: HistoryOptions) {
   const range = getTrailingRange(today, dayCount);
   const dates = listDates(range);
@@ -59,6 +70,8 @@ export async function seedHistory(write: UserWrite, { today, dayCount, band }: H
     );
     await putRecords(write, 'metrics', metrics);
   }
+
+  if (dayCount > 0) await seedResults(write, today, dayCount);
 
   const storedLogs = await listRecords(write.tx, write.userId, 'logs', { range });
   const skippedDates = new Set([today, ...storedLogs.map((log) => log.date)]);

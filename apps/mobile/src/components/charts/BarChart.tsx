@@ -1,6 +1,6 @@
 import { groupBy } from '@muster/core/lib/arrays';
 import { scaleLinear } from 'd3-scale';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors, type ColorName } from '../theme';
 import { ChartFrame } from './ChartFrame';
@@ -33,6 +33,8 @@ interface BarChartProps<Item extends Bar> {
   /** The value of a full-height bar. Defaults to the largest value or target. */
   maxValue?: number;
   height?: number;
+  /** Shown under the bars in place of the first and the last label. */
+  axis?: ReactNode;
   /** Called for a tap. Dragging still shows each value. */
   onPress?: (bar: Item) => void;
 }
@@ -97,6 +99,7 @@ export function BarChart<Item extends Bar>(props: BarChartProps<Item>) {
       }
       startLabel={bars[0]?.label ?? ''}
       endLabel={bars.at(-1)?.label ?? ''}
+      axis={props.axis}
       readout={
         selected && {
           text: `${selected.label}: ${selected.value === null ? 'no data' : formatValue(selected.value, selected)}`,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
 import { Row } from '../ui/Row';
@@ -14,10 +15,17 @@ interface ChartCaptionProps {
   endLabel: string;
   readout: Readout | undefined;
   axisWidth: number;
+  axis: ReactNode;
 }
 
 /** Labels both ends of the horizontal axis, or shows the touched value in their place. */
-export function ChartCaption({ startLabel, endLabel, readout, axisWidth }: ChartCaptionProps) {
+export function ChartCaption({
+  startLabel,
+  endLabel,
+  readout,
+  axisWidth,
+  axis,
+}: ChartCaptionProps) {
   if (readout) {
     return (
       <Row gap="none" style={styles.caption}>
@@ -31,6 +39,8 @@ export function ChartCaption({ startLabel, endLabel, readout, axisWidth }: Chart
       </Row>
     );
   }
+
+  if (axis) return <View style={[styles.caption, { paddingLeft: axisWidth }]}>{axis}</View>;
 
   const labels = startLabel === endLabel ? [startLabel] : [startLabel, endLabel];
   return (

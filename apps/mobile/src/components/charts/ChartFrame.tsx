@@ -15,6 +15,8 @@ interface ChartFrameProps {
   ticks: readonly Tick[];
   startLabel: string;
   endLabel: string;
+  /** Replaces the two labels. */
+  axis?: ReactNode;
   readout: Readout | undefined;
   /** `fraction` runs from 0 at the left edge of the plot to 1 at its right edge. */
   onTouch: (fraction: number) => void;
@@ -66,6 +68,7 @@ export function ChartFrame({ height, ticks, onTouch, onTap, ...props }: ChartFra
       <ChartCaption
         startLabel={props.startLabel}
         endLabel={props.endLabel}
+        axis={props.axis}
         readout={props.readout}
         axisWidth={axisWidth}
       />

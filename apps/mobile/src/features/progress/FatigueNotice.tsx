@@ -1,3 +1,28 @@
+import { router } from 'expo-router';
+import { Icon } from '../../components/ui/Icon';
+import { Notice } from '../../components/ui/Notice';
+import { Row } from '../../components/ui/Row';
+import { Text } from '../../components/ui/Text';
+import { Touchable } from '../../components/ui/Touchable';
+import { useAppSelector } from '../../store/hooks';
+import { FATIGUE_TITLE, describeAdvice, describeSigns } from './fatigue-descriptions';
+import { selectFatigue } from './selectors';
+
 export function FatigueNotice() {
-  return null;
+  const fatigue = useAppSelector(selectFatigue);
+  if (!fatigue.isFatigued) return null;
+
+  return (
+    <Touchable
+      accessibilityHint="Opens your recovery trends"
+      onPress={() => router.navigate('/progress?section=recovery')}
+    >
+      <Notice tone="amber" title={FATIGUE_TITLE} message={describeSigns(fatigue)}>
+        <Row justify="space-between">
+          <Text variant="bodyStrong">{describeAdvice(fatigue)}</Text>
+          <Icon name="chevron-forward" color="muted" />
+        </Row>
+      </Notice>
+    </Touchable>
+  );
 }

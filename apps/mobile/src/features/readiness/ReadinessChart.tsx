@@ -1,38 +1,53 @@
-import { formatDate, listDates, type DateRange, type LocalDate } from '@muster/core/lib/dates';
+import { formatDate, type DateRange, type LocalDate } from '@muster/core/lib/dates';
 import { formatList } from '@muster/core/lib/text';
+import { countDaysInBand, listReadinessReports } from '@muster/core/progress/readiness-history';
 import {
+  MIN_AMBER_SCORE,
+  MIN_GREEN_SCORE,
   bandSchema,
-  calculateReadiness,
   getBand,
+  type Readiness,
   type ReadinessInputs,
 } from '@muster/core/readiness/score';
 import { BarChart } from '../../components/charts/BarChart';
 import { BAND_STYLES } from './bands';
 
-interface ReadinessChartProps {
-  range: DateRange;
-  inputs: ReadinessInputs;
+const HEIGHT = 120;
+const MAX_SCORE = 100;
+
+interface ScoreBarsProps {
+  /** Consecutive days, oldest first. */
+  days: readonly Readiness[];
   onPressDate: (date: LocalDate) => void;
 }
 
-export function ReadinessChart({ range, inputs, onPressDate }: ReadinessChartProps) {
-  const reports = listDates(range).map((date) => calculateReadiness(date, inputs));
-  const bandCounts = bandSchema.options.map(
-    (band) => `${reports.filter((report) => report.band === band).length} ${band}`,
-  );
+export function ScoreBars({ days, onPressDate }: ScoreBarsProps) {
+  const bandCounts = bandSchema.options.map((band) => `${countDaysInBand(days, band)} ${band}`);
 
   return (
     <BarChart
-      bars={reports.map(({ date, score, band }) => ({
+      bars={days.map(({ date, score, band }) => ({
         date,
         label: formatDate(date),
         value: score,
         color: BAND_STYLES[band].color,
       }))}
-      maxValue={100}
+      height={HEIGHT}
+      maxValue={MAX_SCORE}
+      tickValues={[MIN_AMBER_SCORE, MIN_GREEN_SCORE, MAX_SCORE]}
+      formatTick={String}
       formatValue={(score) => `${score}, ${getBand(score)}`}
-      summary={`Readiness over ${reports.length} days: ${formatList(bandCounts)}.`}
+      summary={`Readiness over ${days.length} days: ${formatList(bandCounts)}.`}
       onPress={(bar) => onPressDate(bar.date)}
     />
   );
+}
+
+interface ReadinessChartProps extends Pick<ScoreBarsProps, 'onPressDate'> {
+  range: DateRange;
+  inputs: ReadinessInputs;
+}
+
+export function ReadinessChart({ range, inputs, onPressDate }: ReadinessChartProps) {
+  return <ScoreBars days={listReadinessReports(range, inputs)} onPressDate={onPressDate} />;
 }

@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { FlatList } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { screenContentStyle } from '../../components/ui/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { selectUnits } from '../../sync/selectors';
+import { LiftRow } from './LiftRow';
+import { MaxTrend } from './MaxTrend';
+import { selectLifts } from './selectors';
+
+export function MaxTrendsSection() {
+  const units = useAppSelector(selectUnits);
+  const lifts = useAppSelector(selectLifts);
+
+  return (
+    <FlatList
+      data={lifts.filter(({ maxes }) => maxes.length > 0)}
+      keyExtractor={(lift) => lift.movementId}
+      contentContainerStyle={screenContentStyle}
+      renderItem={({ item: lift }) => (
+        <Card>
+          <LiftRow lift={lift} units={units} />
+          <MaxTrend lift={lift} units={units} />
+        </Card>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="barbell-outline"
+          title="No maxes yet"
+          message="Record a one-rep max, and each lift’s trend appears here."
+        >
+          <Button
+            variant="primary"
+            label="Add a max"
+            onPress={() => router.navigate('/train?section=maxes')}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}
