@@ -1,3 +1,5 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+CREATE EXTENSION IF NOT EXISTS btree_gin;--> statement-breakpoint
 CREATE TABLE "movements" (
 	"id" text PRIMARY KEY NOT NULL,
 	"data" jsonb NOT NULL,
@@ -8,6 +10,47 @@ CREATE TABLE "programs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"data" jsonb NOT NULL,
 	"is_archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"position" bigint NOT NULL,
+	"revision" bigint NOT NULL,
+	"sender_id" uuid,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"reply_to_id" uuid,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"width_px" integer NOT NULL,
+	"height_px" integer NOT NULL,
+	"bytes" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "room_members" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"read_position" bigint DEFAULT 0 NOT NULL,
+	"is_peer_blocked" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "room_members_room_id_user_id_pk" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"name" text,
+	"join_code" text,
+	"direct_key" text,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "rooms_join_code_unique" UNIQUE("join_code"),
+	CONSTRAINT "rooms_direct_key_unique" UNIQUE("direct_key")
 );
 --> statement-breakpoint
 CREATE TABLE "content_media" (
@@ -87,12 +130,29 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_reply_to_id_messages_id_fk" FOREIGN KEY ("reply_to_id") REFERENCES "public"."messages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "content_media_chunks" ADD CONSTRAINT "content_media_chunks_media_name_content_media_name_fk" FOREIGN KEY ("media_name") REFERENCES "public"."content_media"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_versions" ADD CONSTRAINT "log_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_room_id_position_index" ON "messages" USING btree ("room_id","position");--> statement-breakpoint
+CREATE INDEX "messages_room_id_revision_index" ON "messages" USING btree ("room_id","revision");--> statement-breakpoint
+CREATE INDEX "messages_room_id_created_at_index" ON "messages" USING btree ("room_id","created_at");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_photo_id_index" ON "messages" USING btree ("photo_id") WHERE "messages"."photo_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_reply_to_id_index" ON "messages" USING btree ("reply_to_id") WHERE "messages"."reply_to_id" is not null;--> statement-breakpoint
+CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE "messages"."pinned";--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin ("room_id","text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "records_user_id_collection_date_index" ON "records" USING btree ("user_id","collection","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_one_active_enrollment" ON "records" USING btree ("user_id") WHERE "records"."collection" = 'enrollments' and "records"."data" ->> 'status' = 'active';--> statement-breakpoint

@@ -1,3 +1,112 @@
+import { formatJoinCode, newTeamSchema } from '@muster/core/chat/room';
+import { formatValidationError } from '@muster/core/lib/schemas';
+import { formatCount } from '@muster/core/lib/text';
+import { runTransaction, type Database } from '@muster/db/client';
+import { roomMembers, rooms } from '@muster/db/schema/chat';
+import { users } from '@muster/db/schema/users';
 import type { Command } from 'commander';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { runWithDatabase } from '../lib/admin-command';
+import { OperatorError } from '../lib/errors';
+import { addTeamMembers, createTeam, removeTeamMembers } from './teams';
 
-export function addTeamCommands(_program: Command): void {}
+function rejectEmails(problem: string, emails: string[]) {
+  if (emails.length > 0) {
+    throw new OperatorError(`${problem} ${emails.join(', ')}. Nothing was changed.`);
+  }
+}
+
+async function findAccounts(db: Database, addresses: string[]) {
+  const emails = addresses.map((address) => address.trim().toLowerCase());
+  const accounts = await db.select().from(users).where(inArray(users.email, emails));
+  const knownEmails = new Set(accounts.map(({ email }) => email));
+  rejectEmails(
+    'No account for',
+    emails.filter((email) => !knownEmails.has(email)),
+  );
+  return accounts;
+}
+
+/** Anyone can sign up with another person's address, so only a verified one identifies a member. */
+async function findVerifiedUserIds(db: Database, addresses: string[]) {
+  const accounts = await findAccounts(db, addresses);
+  const unverifiedAccounts = accounts.filter(({ emailVerifiedAt }) => emailVerifiedAt === null);
+  rejectEmails(
+    'Not verified in the app yet:',
+    unverifiedAccounts.map(({ email }) => email),
+  );
+  return accounts.map(({ id }) => id);
+}
+
+async function findTeam(db: Database, idOrName: string) {
+  const [team, ...others] = await db
+    .select()
+    .from(rooms)
+    .where(and(eq(rooms.kind, 'team'), sql`${idOrName} in (${rooms.id}::text, ${rooms.name})`));
+  if (!team) throw new OperatorError(`No team has the id or name "${idOrName}". See "team list".`);
+  if (others.length > 0) {
+    throw new OperatorError(`Several teams are named "${idOrName}". Use an id from "team list".`);
+  }
+  return team;
+}
+
+async function runCreate(db: Database, name: string, addresses: string[]) {
+  const input = newTeamSchema.safeParse({ name });
+  if (!input.success) throw new OperatorError(formatValidationError(input.error));
+  const team = await createTeam(db, input.data.name, await findVerifiedUserIds(db, addresses));
+  return [`Created ${team.name}`, `Id: ${team.id}`, `Join code: ${formatJoinCode(team.joinCode)}`];
+}
+
+async function runAdd(db: Database, idOrName: string, addresses: string[]) {
+  const team = await findTeam(db, idOrName);
+  const userIds = await findVerifiedUserIds(db, addresses);
+  await runTransaction(db, (tx) => addTeamMembers(tx, team, userIds));
+  return addresses.map((address) => `${address}: in ${team.name}`);
+}
+
+async function runRemove(db: Database, idOrName: string, addresses: string[]) {
+  const team = await findTeam(db, idOrName);
+  const userIds = (await findAccounts(db, addresses)).map(({ id }) => id);
+  await runTransaction(db, (tx) => removeTeamMembers(tx, team.id, userIds));
+  return addresses.map((address) => `${address}: not in ${team.name}`);
+}
+
+async function runList(db: Database) {
+  const teams = await db
+    .select({ team: rooms, memberCount: count(roomMembers.userId) })
+    .from(rooms)
+    .leftJoin(roomMembers, eq(roomMembers.roomId, rooms.id))
+    .where(eq(rooms.kind, 'team'))
+    .groupBy(rooms.id)
+    .orderBy(rooms.name);
+  if (teams.length === 0) return ['No teams yet. Add one with "team create".'];
+
+  return teams.map(({ team: { id, name, joinCode }, memberCount }) => {
+    const code = joinCode ? formatJoinCode(joinCode) : 'no code';
+    return [id, code, formatCount(memberCount, 'member'), name].join('\t');
+  });
+}
+
+export function addTeamCommands(program: Command): void {
+  const command = program.command('team').description('Manage team rooms');
+  command
+    .command('create <name> [emails...]')
+    .description('Create a team with these verified accounts, and print its id and join code')
+    .action((name: string, emails: string[]) =>
+      runWithDatabase((db) => runCreate(db, name, emails)),
+    );
+  command
+    .command('add <team> <emails...>')
+    .description('Add verified accounts to the team with this id or name')
+    .action((team: string, emails: string[]) => runWithDatabase((db) => runAdd(db, team, emails)));
+  command
+    .command('remove <team> <emails...>')
+    .description('Remove accounts from the team with this id or name')
+    .action((team: string, emails: string[]) =>
+      runWithDatabase((db) => runRemove(db, team, emails)),
+    );
+  command
+    .command('list')
+    .description('List the teams')
+    .action(() => runWithDatabase(runList));
+}

@@ -1,0 +1,96 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { canModerate, type Actor } from '@muster/core/chat/permissions';
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@muster/core/chat/room';
+import { runTransaction, type Database, type Transaction } from '@muster/db/client';
+import { roomMembers, rooms } from '@muster/db/schema/chat';
+import { eq } from 'drizzle-orm';
+import { ApiError } from '../lib/errors';
+import { getMemberRoom, matchMember, type RoomRow } from './membership';
+import { publishNotification } from './notifications';
+import { listMembers } from './people';
+
+export function generateJoinCode(): string {
+  return Array.from({ length: JOIN_CODE_LENGTH }, () =>
+    JOIN_CODE_ALPHABET.charAt(randomInt(JOIN_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+export function requireModerator(actor: Actor): void {
+  if (!canModerate(actor)) throw new ApiError('forbidden', 'Only a coach can do this.');
+}
+
+async function requireTeamMember(tx: Transaction, roomId: string, userId: string) {
+  const room = await getMemberRoom(tx, roomId, userId);
+  if (room.kind !== 'team') throw new ApiError('unprocessable', 'This conversation is not a team.');
+}
+
+/** A new member can read the history, and none of it counts as unread. */
+export async function addTeamMembers(
+  tx: Transaction,
+  { id: roomId, revision }: Pick<RoomRow, 'id' | 'revision'>,
+  userIds: readonly string[],
+): Promise<void> {
+  for (const userId of userIds) {
+    await tx
+      .insert(roomMembers)
+      .values({ roomId, userId, readPosition: revision })
+      .onConflictDoNothing();
+    await publishNotification(tx, { type: 'membershipChanged', roomId, userId });
+  }
+}
+
+export async function removeTeamMembers(
+  tx: Transaction,
+  roomId: string,
+  userIds: readonly string[],
+): Promise<void> {
+  for (const userId of userIds) {
+    await tx.delete(roomMembers).where(matchMember(roomId, userId));
+    await publishNotification(tx, { type: 'membershipChanged', roomId, userId });
+  }
+}
+
+export function createTeam(db: Database, name: string, memberIds: readonly string[]) {
+  return runTransaction(db, async (tx) => {
+    const team = { id: randomUUID(), name, joinCode: generateJoinCode(), revision: 0 };
+    await tx.insert(rooms).values({ ...team, kind: 'team' });
+    await addTeamMembers(tx, team, memberIds);
+    return team;
+  });
+}
+
+/** Returns the id of the team's room. */
+export function joinTeam(db: Database, userId: string, joinCode: string): Promise<string> {
+  return runTransaction(db, async (tx) => {
+    const [team] = await tx.select().from(rooms).where(eq(rooms.joinCode, joinCode));
+    if (!team) throw new ApiError('not_found', 'No team has that code. Check it with your coach.');
+    await addTeamMembers(tx, team, [userId]);
+    return team.id;
+  });
+}
+
+export function leaveTeam(db: Database, userId: string, roomId: string): Promise<void> {
+  return runTransaction(db, async (tx) => {
+    await requireTeamMember(tx, roomId, userId);
+    await removeTeamMembers(tx, roomId, [userId]);
+  });
+}
+
+/** A null `joinCode` revokes the current one without a replacement. */
+export function setJoinCode(
+  db: Database,
+  actor: Actor,
+  roomId: string,
+  joinCode: string | null,
+): Promise<void> {
+  return runTransaction(db, async (tx) => {
+    await requireTeamMember(tx, roomId, actor.id);
+    requireModerator(actor);
+    await tx.update(rooms).set({ joinCode }).where(eq(rooms.id, roomId));
+
+    const members = await listMembers(tx, roomId, actor.id);
+    for (const coach of members.filter(canModerate)) {
+      await publishNotification(tx, { type: 'membershipChanged', roomId, userId: coach.id });
+    }
+  });
+}
