@@ -40,3 +40,12 @@ export function getButton(page: Page, name: string | RegExp) {
 export function openTab(page: Page, name: string | RegExp) {
   return page.getByRole('tab', { name }).click();
 }
+
+/** Picks `file` on the import screen. */
+export async function importFile(page: Page, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose a file').click(),
+  ]);
+  await chooser.setFiles(file);
+}
