@@ -34,6 +34,7 @@ export function createPhone(
     crashReporter: { recordError: (error) => recordedErrors.push(error) },
     getCurrentTime: () => new Date(),
     createUuid: randomUUID,
+    createHealthSources: () => [],
     ...options.ports,
   };
 

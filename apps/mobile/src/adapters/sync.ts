@@ -1,3 +1,19 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
 import type { SyncPorts } from '../ports/sync';
 
-export const syncAdapters: SyncPorts = {};
+const TASK_NAME = 'muster-sync';
+const MIN_INTERVAL_MINUTES = 15;
+
+export const syncAdapters: SyncPorts = {
+  async registerBackgroundSync(task) {
+    const { BackgroundTaskResult, BackgroundTaskStatus } = BackgroundTask;
+    // Must run while the entry module loads: a background launch mounts no component.
+    TaskManager.defineTask(TASK_NAME, async () =>
+      (await task()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+    );
+
+    if ((await BackgroundTask.getStatusAsync()) !== BackgroundTaskStatus.Available) return;
+    await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: MIN_INTERVAL_MINUTES });
+  },
+};

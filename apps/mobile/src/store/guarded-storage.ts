@@ -1,5 +1,14 @@
 import type { KeyValueStorage } from '../ports/platform';
 
+/** Android accepts a row of over 2 MiB, and then cannot read it back. */
+const MAX_VALUE_BYTES = 2_000_000;
+const MAX_BYTES_PER_CODE_UNIT = 3;
+
+function isTooLarge(value: string): boolean {
+  if (value.length * MAX_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return false;
+  return new TextEncoder().encode(value).length > MAX_VALUE_BYTES;
+}
+
 export interface GuardedStorage extends KeyValueStorage {
   setWritable(isWritable: boolean): void;
   /** Waits for the writes in progress, then returns the keys whose last write failed. */
@@ -18,17 +27,22 @@ export function createGuardedStorage(storage: KeyValueStorage): GuardedStorage {
   let isWritable = false;
   let pendingWrites = Promise.resolve();
 
-  async function writeValue(key: string, value: string | null | undefined) {
-    if (value === undefined) return;
-    failedValues.delete(key);
-    if (storedValues.get(key) === value) return;
+  async function tryWrite(key: string, value: string | null): Promise<boolean> {
+    if (storedValues.get(key) === value) return true;
+    if (!isWritable || isTooLarge(value ?? '')) return false;
     try {
-      if (!isWritable) throw new Error('Storage is not writable.');
       await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
       storedValues.set(key, value);
+      return true;
     } catch {
-      failedValues.set(key, value);
+      return false;
     }
+  }
+
+  async function writeValue(key: string, value: string | null | undefined) {
+    if (value === undefined) return;
+    if (await tryWrite(key, value)) failedValues.delete(key);
+    else failedValues.set(key, value);
   }
 
   function enqueueWrite(write: () => Promise<void>) {

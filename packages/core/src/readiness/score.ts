@@ -21,6 +21,8 @@ export type Factor = (typeof FACTORS)[number];
 
 const FACTOR_WEIGHTS: Record<Factor, number> = { hrv: 0.35, rhr: 0.2, sleep: 0.3, load: 0.15 };
 
+const ORDINARY_COMPONENTS: Record<Factor, number> = { hrv: 50, rhr: 50, sleep: 100, load: 100 };
+
 export const bandSchema = z.enum(['green', 'amber', 'red', 'unknown']);
 export type Band = z.infer<typeof bandSchema>;
 
@@ -106,10 +108,16 @@ function calculateComponents({ hrv, restingHr, sleep, workload }: ReadinessEvide
   };
 }
 
-export interface WeightedComponent {
+export interface FactorComponent {
   factor: Factor;
   value: number;
-  weight: number;
+}
+
+type WeightedComponent = FactorComponent & { weight: number };
+
+/** How far a component is below its value on an ordinary day. Negative when it is above. */
+export function calculateShortfall({ factor, value }: FactorComponent): number {
+  return ORDINARY_COMPONENTS[factor] - value;
 }
 
 /** Returns the components that are present, with weights normalised to a sum of 1. */

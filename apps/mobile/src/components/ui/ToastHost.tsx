@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radii, spacing } from '../theme';
@@ -7,13 +7,13 @@ import { Text } from './Text';
 const TOAST_DURATION_MS = 2500;
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1, isVisible }) =>
+  success: ({ text1, isVisible, onPress }) =>
     isVisible ? (
-      <View role="status" aria-live="polite" style={styles.toast}>
+      <Pressable role="status" aria-live="polite" onPress={onPress} style={styles.toast}>
         <Text variant="bodyStrong" color="onAccent" align="center">
           {text1}
         </Text>
-      </View>
+      </Pressable>
     ) : null,
 };
 

@@ -2,6 +2,7 @@ import { sortBy } from '@muster/core/lib/arrays';
 import { roundHalfUp, sumBy } from '@muster/core/lib/math';
 import { formatList } from '@muster/core/lib/text';
 import {
+  calculateShortfall,
   listWeightedComponents,
   type Factor,
   type ReadinessReport,
@@ -22,9 +23,6 @@ export const ADJUSTMENT_LABELS: Record<Adjustment, string> = {
   recovery: 'Recovery',
 };
 
-/** Each component's value on an ordinary day. */
-const NEUTRAL_COMPONENTS: Record<Factor, number> = { hrv: 50, rhr: 50, sleep: 100, load: 100 };
-
 const CAUSES: Record<Factor, string> = {
   hrv: 'Your HRV is lower than usual',
   rhr: 'Your resting heart rate is higher than usual',
@@ -35,11 +33,10 @@ const CAUSES: Record<Factor, string> = {
 function describeMainCause(readiness: ReadinessReport): string {
   const [mainComponent] = sortBy(
     listWeightedComponents(readiness),
-    ({ factor, value, weight }) => (value - NEUTRAL_COMPONENTS[factor]) * weight,
+    (component) => -calculateShortfall(component) * component.weight,
   );
-  const isBelowNeutral =
-    mainComponent && mainComponent.value < NEUTRAL_COMPONENTS[mainComponent.factor];
-  return isBelowNeutral ? CAUSES[mainComponent.factor] : `Your score is ${readiness.band}`;
+  const hasShortfall = mainComponent && calculateShortfall(mainComponent) > 0;
+  return hasShortfall ? CAUSES[mainComponent.factor] : `Your score is ${readiness.band}`;
 }
 
 function formatReduction(factor: number): string {

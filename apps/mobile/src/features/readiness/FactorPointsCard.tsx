@@ -2,7 +2,6 @@ import { roundHalfUp, sumBy } from '@muster/core/lib/math';
 import type { BaselineReading } from '@muster/core/readiness/baseline';
 import {
   FACTORS,
-  getBand,
   listWeightedComponents,
   type Factor,
   type ReadinessEvidence,
@@ -14,7 +13,7 @@ import { Column } from '../../components/ui/Column';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
-import { BAND_STYLES } from './bands';
+import { getFactorColor } from './bands';
 import { describePartialScore, describeWorkload } from './descriptions';
 
 const FACTOR_LABELS: Record<Factor, string> = {
@@ -81,10 +80,7 @@ export function FactorPointsCard({ report }: { report: ReadinessReport }) {
               ) : null}
             </Row>
             {component ? (
-              <ProgressBar
-                fraction={component.value / 100}
-                color={BAND_STYLES[getBand(component.value)].color}
-              />
+              <ProgressBar fraction={component.value / 100} color={getFactorColor(component)} />
             ) : null}
           </Column>
         );

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../components/theme';
 import { Badge } from '../../components/ui/Badge';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
+import { Touchable } from '../../components/ui/Touchable';
 import { selectIsStorageFailing } from '../../store/app-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsOffline } from '../../sync/status-slice';
@@ -23,12 +25,19 @@ export function StatusBanner() {
     );
   }
   return isOffline ? (
-    <Row role="status" style={styles.banner}>
-      <Badge icon="cloud-offline-outline" label="Offline · saved on this phone" />
-    </Row>
+    <Touchable
+      accessibilityHint="Shows what is waiting to sync"
+      onPress={() => router.navigate('/sync')}
+      style={styles.offline}
+    >
+      <Row>
+        <Badge icon="cloud-offline-outline" label="Offline · saved on this phone" />
+      </Row>
+    </Touchable>
   ) : null;
 }
 
 const styles = StyleSheet.create({
+  offline: { alignSelf: 'flex-start', marginTop: -spacing.sm, paddingHorizontal: spacing.lg },
   banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

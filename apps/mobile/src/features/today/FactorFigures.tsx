@@ -1,15 +1,12 @@
 import { roundHalfUp } from '@muster/core/lib/math';
-import type { BaselineReading } from '@muster/core/readiness/baseline';
 import { SLEEP_TARGET_MINUTES, type ReadinessReport } from '@muster/core/readiness/score';
 import { formatHoursMinutes, formatNumber } from '@muster/core/units/format';
 import { Column } from '../../components/ui/Column';
 import { Figure } from '../../components/ui/Figure';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
+import { getFactorColor } from '../readiness/bands';
 import { describeDeviation } from '../readiness/descriptions';
-
-/** A component below this is half a standard deviation on the wrong side of the baseline. */
-const WARNING_COMPONENT = 37.5;
 
 interface FactorFigure {
   label: string;
@@ -19,21 +16,25 @@ interface FactorFigure {
   isWarning?: boolean;
 }
 
-function buildReadingFigure(
-  label: string,
-  unit: string,
-  reading: BaselineReading | null,
-  component: number | null,
-): FactorFigure {
-  if (!reading || component === null) return { label, note: 'not counted', value: '–' };
-  const isWarning = component < WARNING_COMPONENT;
-  return {
-    label,
-    note: describeDeviation(reading),
-    value: formatNumber(reading.value),
-    unit,
-    isWarning,
-  };
+const READINGS = [
+  { label: 'HRV', unit: 'ms', factor: 'hrv', evidenceKey: 'hrv' },
+  { label: 'Resting HR', unit: 'bpm', factor: 'rhr', evidenceKey: 'restingHr' },
+] as const;
+
+function listReadingFigures(report: ReadinessReport): FactorFigure[] {
+  return READINGS.map(({ label, unit, factor, evidenceKey }) => {
+    const reading = report.evidence[evidenceKey];
+    const component = report[`${factor}Component`];
+    if (!reading || component === null) return { label, note: 'not counted', value: '–' };
+    const isWarning = getFactorColor({ factor, value: component }) !== 'green';
+    return {
+      label,
+      note: describeDeviation(reading),
+      value: formatNumber(reading.value),
+      unit,
+      isWarning,
+    };
+  });
 }
 
 function buildSleepFigure({ evidence: { sleep } }: ReadinessReport): FactorFigure {
@@ -47,11 +48,7 @@ function buildSleepFigure({ evidence: { sleep } }: ReadinessReport): FactorFigur
 }
 
 export function FactorFigures({ report }: { report: ReadinessReport }) {
-  const figures = [
-    buildReadingFigure('HRV', 'ms', report.evidence.hrv, report.hrvComponent),
-    buildReadingFigure('Resting HR', 'bpm', report.evidence.restingHr, report.rhrComponent),
-    buildSleepFigure(report),
-  ];
+  const figures = [...listReadingFigures(report), buildSleepFigure(report)];
 
   return figures.map(({ label, note, value, unit, isWarning }) => (
     <Row key={label} accessible gap="xs">

@@ -1,5 +1,5 @@
 import { formatList, joinDetails } from '@muster/core/lib/text';
-import { SOURCE_NAMES } from '@muster/core/readiness/metric';
+import { SOURCE_NAMES, type Source } from '@muster/core/readiness/metric';
 import type { ReadinessReport } from '@muster/core/readiness/score';
 import dayjs from 'dayjs';
 import { router } from 'expo-router';
@@ -15,6 +15,8 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { Touchable } from '../../components/ui/Touchable';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/types';
+import { selectLastSyncAt } from '../../sync/status-slice';
 import { selectSourceLastSyncAt } from '../devices/selectors';
 import { BAND_STYLES } from '../readiness/bands';
 import { describePartialScore, describeUnknownScore } from '../readiness/descriptions';
@@ -22,6 +24,12 @@ import { selectTodayReadiness } from '../readiness/selectors';
 import { FactorFigures } from './FactorFigures';
 
 const NARROW_WINDOW_WIDTH = 360;
+
+/** A source that is not linked on this phone reaches it through the server. */
+function selectDataSyncAt(state: RootState, source: Source | undefined): string | null {
+  if (source === undefined || source === 'manual') return null;
+  return selectSourceLastSyncAt(state, source) ?? selectLastSyncAt(state);
+}
 
 function ScoreRing({ report: { score, band } }: { report: ReadinessReport }) {
   const { width } = useWindowDimensions();
@@ -47,9 +55,7 @@ function SourceLink({ report }: { report: ReadinessReport }) {
   const { hrv, restingHr, sleep } = report.evidence;
   const sources = [...new Set([hrv, restingHr, sleep].flatMap((reading) => reading?.source ?? []))];
   const [mainSource] = sources;
-  const lastSyncAt = useAppSelector(
-    (state) => mainSource && selectSourceLastSyncAt(state, mainSource),
-  );
+  const lastSyncAt = useAppSelector((state) => selectDataSyncAt(state, mainSource));
   const sourceNames = formatList(sources.map((source) => SOURCE_NAMES[source]));
 
   return (

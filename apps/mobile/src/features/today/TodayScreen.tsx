@@ -8,6 +8,7 @@ import { RecordedActivities } from '../activities/RecordedActivities';
 import { DeviceBanner } from '../devices/DeviceBanner';
 import { FuelRemainingCard } from '../fuel/FuelRemainingCard';
 import { FatigueNotice } from '../progress/FatigueNotice';
+import { SyncProblemCard } from '../sync/SyncProblemCard';
 import { ReadinessCard } from './ReadinessCard';
 import { TrainingSection } from './TrainingSection';
 
@@ -32,6 +33,7 @@ export function TodayScreen() {
       <FatigueNotice />
       <RecordedActivities />
       <TrainingSection />
+      <SyncProblemCard />
       <FuelRemainingCard />
     </Screen>
   );
