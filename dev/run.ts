@@ -15,21 +15,25 @@ const DEFAULT_APP_PORT = 8081;
 
 async function runDevelopment(): Promise<void> {
   await ensureDatabase(DEV_DATABASE_URL);
+  const appPort = await getPort({ port: DEFAULT_APP_PORT, host: '127.0.0.1' });
+  const appUrl = `http://localhost:${appPort}`;
   const server = await startDevServer({
     databaseUrl: DEV_DATABASE_URL,
     port: Number(
       process.env.PORT ?? (await getPort({ port: DEFAULT_SERVER_PORT, host: '127.0.0.1' })),
     ),
-    environment: process.env,
+    environment: { WEB_APP_URL: appUrl, ...process.env },
   });
+  server.accountStandIns.mailCatcher.events.on('mail', ({ to, subject, text }) =>
+    console.log(`\nMail to ${to}: ${subject}\n\n${text}`),
+  );
   const { db } = server.dependencies;
   await loadContent(db);
   await seedTestLogins(db, dayjs().format(LOCAL_DATE_FORMAT));
   const joinCode = await seedTeam(db);
 
-  const appPort = await getPort({ port: DEFAULT_APP_PORT, host: '127.0.0.1' });
   console.log(`
-Muster       http://localhost:${appPort}
+Muster       ${appUrl}
 API          ${server.url}
 Test logins  ${TEST_LOGINS.map((login) => login.email).join('\n             ')}
 Password     ${TEST_PASSWORD}

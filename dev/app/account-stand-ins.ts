@@ -1,1 +1,9 @@
-export const accountStandIns = {};
+import { Platform } from 'react-native';
+import { localBilling } from './local-billing';
+import { createNotificationPush } from './notification-push';
+import { createToastPush } from './toast-push';
+
+export const accountStandIns = {
+  billing: localBilling,
+  push: Platform.OS === 'web' ? createToastPush() : createNotificationPush(),
+};

@@ -1,14 +1,28 @@
+import { roleSchema, type Role } from '@muster/core/accounts/user';
 import { localDateSchema } from '@muster/core/lib/schemas';
-import type { Command } from 'commander';
+import { Argument, type Command } from 'commander';
 import { runWithDatabase } from '../lib/admin-command';
 import { OperatorError } from '../lib/errors';
+import { setRole } from './roles';
 import { setPaidUntil } from './subscriptions';
 
+function normalizeEmail(address: string): string {
+  return address.trim().toLowerCase();
+}
+
 function updateSubscriptions(addresses: string[], paidUntil: Date): Promise<void> {
-  const emails = addresses.map((address) => address.trim().toLowerCase());
+  const emails = addresses.map(normalizeEmail);
   return runWithDatabase(async (db) => {
     await setPaidUntil(db, emails, paidUntil);
     return emails.map((email) => `${email}: access until ${paidUntil.toISOString()}`);
+  });
+}
+
+function updateRole(address: string, role: Role): Promise<void> {
+  const email = normalizeEmail(address);
+  return runWithDatabase(async (db) => {
+    await setRole(db, email, role);
+    return [`${email}: ${role}`];
   });
 }
 
@@ -28,4 +42,12 @@ export function addAccountCommands(program: Command): void {
     .command('end <emails...>')
     .description('End access now')
     .action((emails: string[]) => updateSubscriptions(emails, new Date()));
+
+  program
+    .command('user')
+    .description('Manage accounts')
+    .command('role <email>')
+    .description('Give a role to an account whose address is verified')
+    .addArgument(new Argument('<role>').choices(roleSchema.options))
+    .action(updateRole);
 }

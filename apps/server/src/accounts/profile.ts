@@ -1,8 +1,8 @@
 import type { ProfileChanges, User } from '@muster/core/accounts/user';
 import type { Database } from '@muster/db/client';
 import { users } from '@muster/db/schema/users';
-import { eq } from 'drizzle-orm';
-import { claimWriteId, runUserWrite } from '../sync/user-write';
+import { eq, sql } from 'drizzle-orm';
+import { claimWriteId, runUserWrite, type UserWrite } from '../sync/user-write';
 import { getUser } from './users';
 
 export function updateProfile(
@@ -17,4 +17,11 @@ export function updateProfile(
     }
     return getUser(write.tx, userId);
   });
+}
+
+export async function markEmailVerified({ tx, userId }: UserWrite): Promise<void> {
+  await tx
+    .update(users)
+    .set({ emailVerifiedAt: sql`now()` })
+    .where(eq(users.id, userId));
 }

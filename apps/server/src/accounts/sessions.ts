@@ -14,6 +14,7 @@ const SESSION_EXPIRY = sql`now() + interval '90 days'`;
 
 export interface SessionService {
   start(userId: string): Promise<AuthResult>;
+  startInTransaction(tx: Transaction, userId: string): Promise<AuthResult>;
   refresh(refreshToken: string): Promise<AuthResult>;
   revoke(refreshToken: string): Promise<void>;
 }
@@ -59,13 +60,15 @@ export function createSessionService({ db, settings }: Dependencies): SessionSer
     return { accessToken: await accessTokens.sign(sessionId), refreshToken, user };
   }
 
+  async function startInTransaction(tx: Transaction, userId: string) {
+    const sessionId = randomUUID();
+    await tx.insert(sessions).values({ id: sessionId, userId, expiresAt: SESSION_EXPIRY });
+    return issueTokens(tx, sessionId, userId);
+  }
+
   return {
-    start: (userId) =>
-      runTransaction(db, async (tx) => {
-        const sessionId = randomUUID();
-        await tx.insert(sessions).values({ id: sessionId, userId, expiresAt: SESSION_EXPIRY });
-        return issueTokens(tx, sessionId, userId);
-      }),
+    start: (userId) => runTransaction(db, (tx) => startInTransaction(tx, userId)),
+    startInTransaction,
 
     refresh: (refreshToken) =>
       runTransaction(db, async (tx) => {

@@ -21,6 +21,7 @@ export function mapUser({ row, firstLogDate }: UserSelection): User {
     id: row.id,
     email: row.email,
     emailVerified: row.emailVerifiedAt !== null,
+    hasPassword: row.passwordHash !== null,
     role: row.role,
     displayName: row.displayName,
     units: row.units,
@@ -45,4 +46,9 @@ export async function getUser(executor: Executor, userId: string): Promise<User>
   const [selection] = await executor.select(userColumns).from(users).where(eq(users.id, userId));
   if (!selection) throw createAccountDeletedError();
   return mapUser(selection);
+}
+
+export async function findUserRow(executor: Executor, email: string) {
+  const [row] = await executor.select().from(users).where(eq(users.email, email));
+  return row;
 }

@@ -3,6 +3,8 @@ import { userSchema } from './user';
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
+export const EMAIL_CODE_LENGTH = 8;
+export const EMAIL_CODE_LIFETIME_MIN = 30;
 
 export const emailSchema = z
   .string()
@@ -15,6 +17,14 @@ export const passwordSchema = z
   .string()
   .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+
+export const emailCodeSchema = z
+  .string()
+  .trim()
+  .regex(
+    new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`),
+    `Enter the ${EMAIL_CODE_LENGTH} digits from the e-mail.`,
+  );
 
 /** Any non-empty password is checked, so that a short one is refused like any other wrong one. */
 export const credentialsSchema = z.object({

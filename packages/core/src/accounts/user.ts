@@ -35,6 +35,8 @@ export const userSchema = z.object({
   id: uuidSchema,
   email: z.string(),
   emailVerified: z.boolean(),
+  /** False for an account that signs in only with Apple. */
+  hasPassword: z.boolean(),
   role: roleSchema,
   displayName: z.string(),
   units: unitSystemSchema,
@@ -54,4 +56,12 @@ export type User = z.infer<typeof userSchema>;
 /** Returns null until onboarding has set every field. */
 export function getCompleteProfile(user: User): Profile | null {
   return profileSchema.safeParse(user).data ?? null;
+}
+
+/** The fields of `edited` that differ from `original`. */
+export function getProfileChanges(original: Profile, edited: Profile): ProfileChanges {
+  const changedFields = profileSchema
+    .keyof()
+    .options.filter((field) => edited[field] !== original[field]);
+  return Object.fromEntries(changedFields.map((field) => [field, edited[field]]));
 }

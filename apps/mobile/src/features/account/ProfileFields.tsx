@@ -1,5 +1,5 @@
-import type { Goal, Profile } from '@muster/core/accounts/user';
-import { HEIGHT_UNITS, WEIGHT_UNITS } from '@muster/core/units/units';
+import { goalSchema, type Goal, type Profile } from '@muster/core/accounts/user';
+import { WEIGHT_UNITS, unitSystemSchema, type UnitSystem } from '@muster/core/units/units';
 import type { Control } from 'react-hook-form';
 import { ChoiceField } from '../../components/ui/ChoiceField';
 import { Column } from '../../components/ui/Column';
@@ -7,29 +7,35 @@ import { NumberField } from '../../components/ui/NumberField';
 import { Row } from '../../components/ui/Row';
 import { TextField } from '../../components/ui/TextField';
 import { useField } from '../../hooks/use-field';
+import { HeightField } from './HeightField';
 
-const UNIT_OPTIONS = [
-  { value: 'metric', label: 'Kilograms and km' },
-  { value: 'imperial', label: 'Pounds and miles' },
-] as const;
+export const UNIT_LABELS: Record<UnitSystem, string> = {
+  metric: 'Kilograms and km',
+  imperial: 'Pounds and miles',
+};
+const UNIT_OPTIONS = unitSystemSchema.options.map((value) => ({
+  value,
+  label: UNIT_LABELS[value],
+}));
 
 const SEX_OPTIONS = [
   { value: 'male', label: 'Male' },
   { value: 'female', label: 'Female' },
 ] as const;
 
-const GOAL_OPTIONS: { value: Goal; label: string }[] = [
-  { value: 'endurance', label: 'Endurance' },
-  { value: 'strength', label: 'Strength' },
-  { value: 'selection', label: 'Selection' },
-  { value: 'mountain', label: 'Mountain' },
-  { value: 'hybrid', label: 'Hybrid' },
-  { value: 'fat_loss', label: 'Fat loss' },
-];
+export const GOAL_LABELS: Record<Goal, string> = {
+  strength: 'Strength',
+  endurance: 'Endurance',
+  selection: 'Selection',
+  mountain: 'Mountain',
+  hybrid: 'Hybrid',
+  fat_loss: 'Fat loss',
+};
+const GOAL_OPTIONS = goalSchema.options.map((value) => ({ value, label: GOAL_LABELS[value] }));
 
 const DAY_COUNT_OPTIONS = [2, 3, 4, 5, 6].map((value) => ({ value, label: String(value) }));
 
-interface ProfileFieldsProps {
+export interface ProfileFieldsProps {
   control: Control<Profile>;
 }
 
@@ -51,15 +57,15 @@ export function BodyFields({ control }: ProfileFieldsProps) {
         hint="Used only for your calorie target."
         options={SEX_OPTIONS}
       />
-      <NumberField {...birthYear} label="Birth year" inputMode="numeric" maxLength={4} />
       <Row gap="md" align="flex-start">
         <Column fill>
-          <NumberField {...height} label="Height" unit={HEIGHT_UNITS[units.value]} />
+          <NumberField {...birthYear} label="Birth year" inputMode="numeric" maxLength={4} />
         </Column>
         <Column fill>
           <NumberField {...weight} label="Weight" unit={WEIGHT_UNITS[units.value]} />
         </Column>
       </Row>
+      <HeightField {...height} units={units.value} />
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { getCompleteProfile } from '@muster/core/accounts/user';
 import { Stack } from 'expo-router';
 import { Provider } from 'react-redux';
 import { STACK_SCREEN_OPTIONS } from '../../components/navigation';
@@ -7,8 +6,9 @@ import { Screen, StatusBannerContext } from '../../components/ui/Screen';
 import { ServicesContext, useServices, useSessionState } from '../../session/context';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
-import { selectUser } from '../../sync/selectors';
 import { selectLastSyncAt, selectServerUser, selectSyncFailure } from '../../sync/status-slice';
+import { selectAccessStatus, selectProfile } from '../account/selectors';
+import { useNoticeNavigation } from '../account/use-notice-navigation';
 import { StatusBanner } from '../sync/StatusBanner';
 
 /** After a sign-in, screens wait for the first pull to succeed or fail. A later launch does not. */
@@ -19,18 +19,19 @@ function selectHasLocalData(state: RootState): boolean {
 
 /** Routes in `(session)` that are not named here stay open to a lapsed subscriber. */
 function SessionStack() {
-  const user = useAppSelector(selectUser);
-  const isOnboarded = getCompleteProfile(user) !== null;
+  const hasAccess = useAppSelector(selectAccessStatus) === 'active';
+  const isOnboarded = useAppSelector((state) => selectProfile(state) !== null);
+  useNoticeNavigation();
 
   return (
     <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Protected guard={user.subscriptionActive && isOnboarded}>
+      <Stack.Protected guard={hasAccess && isOnboarded}>
         <Stack.Screen name="(subscribed)" />
       </Stack.Protected>
-      <Stack.Protected guard={user.subscriptionActive && !isOnboarded}>
+      <Stack.Protected guard={hasAccess && !isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={!user.subscriptionActive}>
+      <Stack.Protected guard={!hasAccess}>
         <Stack.Screen name="paywall" />
       </Stack.Protected>
     </Stack>

@@ -1,0 +1,1 @@
+export { AppleReturnScreen as default } from '../features/account/sign-in/AppleReturnScreen';

@@ -1,5 +1,0 @@
-import { Screen } from '../../components/ui/Screen';
-
-export function PaywallScreen() {
-  return <Screen title="Paywall">{null}</Screen>;
-}

@@ -1,0 +1,95 @@
+import { OFFLINE_GRACE_DAYS } from '@muster/core/accounts/subscription';
+import { router } from 'expo-router';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { usePorts } from '../../../session/context';
+import { useAppSelector } from '../../../store/hooks';
+import { selectDraft } from '../../../sync/queue-slice';
+import { selectUser } from '../../../sync/selectors';
+import { AccountDataSection } from '../data/AccountDataSection';
+import { selectAccessStatus } from '../selectors';
+import { PlanPicker } from './PlanPicker';
+import { RestoreButton } from './RestoreButton';
+
+const TEXTS_BY_STATUS = {
+  never_subscribed: { title: 'Join Muster', message: null },
+  lapsed: {
+    title: 'Subscription ended',
+    message: 'Your logs are safe and still sync. Renew to pick up your program where you left it.',
+  },
+  unconfirmed: {
+    title: 'Time to check in',
+    message: `Your renewal date passed over ${OFFLINE_GRACE_DAYS} days ago. Connect to the internet once, so that Muster can confirm your subscription.`,
+  },
+};
+
+const BENEFITS = [
+  { icon: 'pulse', text: 'A readiness score every morning' },
+  { icon: 'barbell', text: 'Programs that adjust to your recovery' },
+  { icon: 'cloud-offline', text: 'Workouts and logging with no signal' },
+  { icon: 'people', text: 'Meal plans, progress and team chat' },
+] as const;
+
+function BenefitsCard() {
+  return (
+    <Card label="What you get">
+      {BENEFITS.map(({ icon, text }) => (
+        <Row key={icon} gap="md">
+          <Icon name={icon} color="accent" />
+          <Text>{text}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+export function PaywallScreen() {
+  const { billing } = usePorts();
+  const { email } = useAppSelector(selectUser);
+  const status = useAppSelector(selectAccessStatus);
+  const hasOpenWorkout = useAppSelector((state) => selectDraft(state) !== null);
+  if (status === 'active') return null;
+  const { title, message } = TEXTS_BY_STATUS[status];
+
+  return (
+    <Screen
+      eyebrow="Train to your readiness"
+      title={title}
+      action={
+        <IconButton
+          isRaised
+          icon="person-outline"
+          label="Profile"
+          onPress={() => router.push('/profile')}
+        />
+      }
+    >
+      {message ? <Text color="muted">{message}</Text> : <BenefitsCard />}
+      {hasOpenWorkout ? (
+        <Notice tone="info" title="You have a workout open" message="You can finish and save it.">
+          <Button icon="play" label="Resume workout" onPress={() => router.push('/workout')} />
+        </Notice>
+      ) : null}
+      {billing ? (
+        <PlanPicker billing={billing} />
+      ) : (
+        <Notice
+          tone="accent"
+          title="Ask your team’s administrator"
+          message={`They grant access to Muster. Give them your address, ${email}, then tap Restore.`}
+        />
+      )}
+      <RestoreButton />
+      <AccountDataSection>
+        <ListRow icon="time-outline" title="History" onPress={() => router.push('/history')} />
+      </AccountDataSection>
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { Notice } from '../../../components/ui/Notice';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { usePorts } from '../../../session/context';
+import { useAppDispatch } from '../../../store/hooks';
+import { ActionButton } from '../ActionButton';
+import { refreshSubscription } from '../subscription-actions';
+
+export function RestoreButton() {
+  const dispatch = useAppDispatch();
+  const { billing } = usePorts();
+  // A restore that finds a subscription closes the paywall, so this shows only when none is found.
+  const [isChecked, setIsChecked] = useState(false);
+  const restore = useAsyncAction(async () => {
+    setIsChecked(false);
+    await dispatch(refreshSubscription(await billing?.restore()));
+    setIsChecked(true);
+  });
+
+  return (
+    <>
+      <Notice
+        tone="red"
+        message={isChecked ? 'No active subscription was found for this account.' : null}
+      />
+      <ActionButton variant={billing ? 'secondary' : 'primary'} label="Restore" action={restore} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { changePasswordEndpoint } from '@muster/core/accounts/endpoints';
+import { useForm } from 'react-hook-form';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { showToast } from '../../../components/ui/ToastHost';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useField } from '../../../hooks/use-field';
+import { useServices } from '../../../session/context';
+import { ActionButton } from '../ActionButton';
+import { PasswordField } from '../CredentialFields';
+import type { ClosableProps } from '../SheetRow';
+
+export function ChangePasswordSheet({ onClose }: ClosableProps) {
+  const { api } = useServices();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(changePasswordEndpoint.body),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const currentPassword = useField(control, 'currentPassword');
+  const newPassword = useField(control, 'newPassword');
+  const save = useAsyncAction(
+    handleSubmit(async (body) => {
+      await api.request(changePasswordEndpoint, { body });
+      showToast('Password changed');
+      onClose();
+    }),
+  );
+
+  return (
+    <Sheet title="Change password" isDirty={formState.isDirty} onClose={onClose}>
+      <Text color="muted">Your other phones will be signed out.</Text>
+      <PasswordField {...currentPassword} label="Current password" />
+      <PasswordField
+        {...newPassword}
+        isNew
+        label="New password"
+        onSubmitEditing={() => save.run()}
+      />
+      <ActionButton variant="primary" label="Save" action={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getProfileChanges, profileSchema, type Profile } from '@muster/core/accounts/user';
+import { useState, type ComponentType } from 'react';
+import { useForm } from 'react-hook-form';
+import { Sheet } from '../../../components/ui/Sheet';
+import { showToast } from '../../../components/ui/ToastHost';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useAppDispatch } from '../../../store/hooks';
+import { saveProfile } from '../../../sync/writes';
+import { ActionButton } from '../ActionButton';
+import type { ProfileFieldsProps } from '../ProfileFields';
+import type { ClosableProps } from '../SheetRow';
+
+export interface ProfileSection {
+  title: string;
+  Fields: ComponentType<ProfileFieldsProps>;
+}
+
+interface ProfileSheetProps extends ProfileSection, ClosableProps {
+  profile: Profile;
+}
+
+export function ProfileSheet({ title, Fields, profile, onClose }: ProfileSheetProps) {
+  const dispatch = useAppDispatch();
+  // Frozen, so that a change pulled from another phone meanwhile is not mistaken for an edit.
+  const [initialProfile] = useState(profile);
+  const { control, handleSubmit, formState } = useForm<Profile>({
+    resolver: zodResolver(profileSchema),
+    defaultValues: initialProfile,
+  });
+  const save = useAsyncAction(
+    handleSubmit(async (editedProfile) => {
+      const isSaved = await dispatch(saveProfile(getProfileChanges(initialProfile, editedProfile)));
+      if (isSaved) showToast('Profile saved');
+      onClose();
+    }),
+  );
+
+  return (
+    <Sheet title={title} isDirty={formState.isDirty} onClose={onClose}>
+      <Fields control={control} />
+      <ActionButton variant="primary" label="Save" action={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { getAccessStatus, type AccessStatus } from '@muster/core/accounts/subscription';
+import { getCompleteProfile } from '@muster/core/accounts/user';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectToday } from '../../store/app-slice';
+import { selectUser } from '../../sync/selectors';
+import { selectLastSyncAt } from '../../sync/status-slice';
+
+export const selectAccessStatus = createSelector(
+  [selectUser, selectToday, selectLastSyncAt],
+  (user, today, lastSyncAt): AccessStatus => getAccessStatus(user, { today, lastSyncAt }),
+);
+
+/** Null until onboarding is complete. */
+export const selectProfile = createSelector([selectUser], getCompleteProfile);
