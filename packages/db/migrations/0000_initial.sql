@@ -1,5 +1,23 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
 CREATE EXTENSION IF NOT EXISTS btree_gin;--> statement-breakpoint
+CREATE TABLE "apple_identities" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"encrypted_refresh_token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "apple_requests" (
+	"relay_nonce" text PRIMARY KEY NOT NULL,
+	"relay_state" text NOT NULL,
+	"app_nonce" text NOT NULL,
+	"app_state" text NOT NULL,
+	"redirect_uri" text NOT NULL,
+	"display_name" text,
+	"encrypted_refresh_token" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "apple_requests_relayState_unique" UNIQUE("relay_state")
+);
+--> statement-breakpoint
 CREATE TABLE "movements" (
 	"id" text PRIMARY KEY NOT NULL,
 	"data" jsonb NOT NULL,
@@ -66,6 +84,21 @@ CREATE TABLE "content_media_chunks" (
 	CONSTRAINT "content_media_chunks_media_name_chunk_index_pk" PRIMARY KEY("media_name","chunk_index")
 );
 --> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"user_id" uuid NOT NULL,
+	"purpose" text NOT NULL,
+	"hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "email_codes_user_id_purpose_pk" PRIMARY KEY("user_id","purpose")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"paid_until" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -130,6 +163,7 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -138,11 +172,14 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "room_members" ADD CONSTRAINT "room_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "content_media_chunks" ADD CONSTRAINT "content_media_chunks_media_name_content_media_name_fk" FOREIGN KEY ("media_name") REFERENCES "public"."content_media"("name") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "email_codes" ADD CONSTRAINT "email_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_versions" ADD CONSTRAINT "log_versions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_position_index" ON "messages" USING btree ("room_id","position");--> statement-breakpoint
 CREATE INDEX "messages_room_id_revision_index" ON "messages" USING btree ("room_id","revision");--> statement-breakpoint
 CREATE INDEX "messages_room_id_created_at_index" ON "messages" USING btree ("room_id","created_at");--> statement-breakpoint
@@ -153,6 +190,7 @@ CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id") WHERE
 CREATE INDEX "messages_search_index" ON "messages" USING gin ("room_id","text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "room_members_user_id_index" ON "room_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "records_user_id_collection_date_index" ON "records" USING btree ("user_id","collection","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_one_active_enrollment" ON "records" USING btree ("user_id") WHERE "records"."collection" = 'enrollments' and "records"."data" ->> 'status' = 'active';--> statement-breakpoint
