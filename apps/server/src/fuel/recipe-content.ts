@@ -1,5 +1,50 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { recipeFileSchema, type Recipe } from '@muster/core/fuel/recipe';
+import { recipes } from '@muster/db/schema/recipes';
+import { listContentFiles, openContentFile } from '../content/content-file';
 import type { ContentSection } from '../content/content-section';
+import { replaceContent } from '../content/content-table';
+import { OperatorError } from '../lib/errors';
+import { readContentMedia, saveContentMedia, type ContentMedia } from '../media/content-media';
 
-export async function readRecipes(_directory: string): Promise<ContentSection<{ id: string }>> {
-  return { items: [], save: async () => [] };
+const RECIPE_FILE_PATTERN = /\.(ya?ml|json)$/i;
+
+/** A content directory without `recipes/` has no recipes. */
+async function listRecipeFiles(directory: string): Promise<string[]> {
+  const recipesDirectory = path.join(directory, 'recipes');
+  return existsSync(recipesDirectory)
+    ? listContentFiles(recipesDirectory, RECIPE_FILE_PATTERN)
+    : [];
+}
+
+/** Throws an `OperatorError` at the first invalid recipe or image. */
+export async function readRecipes(directory: string): Promise<ContentSection<Recipe>> {
+  const recipesById = new Map<string, Recipe>();
+  const images: ContentMedia[] = [];
+
+  for (const filePath of await listRecipeFiles(directory)) {
+    const file = await openContentFile(filePath);
+    const { image: imageName, ...recipe } = file.parse(recipeFileSchema);
+    if (recipesById.has(recipe.id)) {
+      throw new OperatorError(
+        file.formatProblem(['id'], `Duplicate id: another recipe has "${recipe.id}".`),
+      );
+    }
+
+    const image = imageName
+      ? await readContentMedia(path.join(path.dirname(filePath), imageName))
+      : null;
+    if (image) images.push(image);
+    recipesById.set(recipe.id, { ...recipe, imageUrl: image?.url ?? null });
+  }
+
+  const items = [...recipesById.values()];
+  return {
+    items,
+    async save(tx) {
+      await saveContentMedia(tx, images);
+      return replaceContent(tx, recipes, items);
+    },
+  };
 }
