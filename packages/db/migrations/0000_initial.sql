@@ -105,6 +105,12 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "recipes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"data" jsonb NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "log_versions" (
 	"user_id" uuid NOT NULL,
 	"log_id" uuid NOT NULL,

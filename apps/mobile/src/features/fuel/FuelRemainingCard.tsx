@@ -1,16 +1,17 @@
-import { calculateRemainingMacros, sumMacros } from '@muster/core/fuel/macros';
+import {
+  calculateMacroProgress,
+  calculateRemainingMacros,
+  sumMacros,
+} from '@muster/core/fuel/macros';
 import { formatNumber } from '@muster/core/units/format';
 import { router } from 'expo-router';
 import { Card } from '../../components/ui/Card';
-import { Column } from '../../components/ui/Column';
 import { Figure } from '../../components/ui/Figure';
-import { ProgressBar } from '../../components/ui/ProgressBar';
-import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { selectToday } from '../../store/app-slice';
 import { useAppSelector } from '../../store/hooks';
+import { MacroBars } from './MacroBars';
 import { selectMeals, selectTarget } from './meals/selectors';
-import { NUTRIENTS } from './nutrients';
 
 export function FuelRemainingCard() {
   const today = useAppSelector(selectToday);
@@ -31,21 +32,19 @@ export function FuelRemainingCard() {
           unit={remaining.kcal < 0 ? 'kcal over' : 'kcal'}
         />
       }
-      onPress={() => router.navigate('/fuel')}
+      onPress={() => router.navigate('/fuel?section=meals')}
     >
-      <Row align="flex-start">
-        {NUTRIENTS.map(({ key, label, color }) => (
-          <Column key={key} fill gap="xs">
-            <ProgressBar fraction={eaten[key] / Math.max(target[key], 1)} color={color} />
-            <Text variant="small" color="muted">
-              {`${label} `}
-              <Text variant="smallStrong">
-                {`${formatNumber(Math.abs(remaining[key]))} ${remaining[key] < 0 ? 'g over' : 'g'}`}
-              </Text>
+      <MacroBars
+        progress={calculateMacroProgress(target, eaten)}
+        renderCaption={({ key, label }) => (
+          <Text variant="small" color="muted">
+            {`${label} `}
+            <Text variant="smallStrong">
+              {`${formatNumber(Math.abs(remaining[key]))} ${remaining[key] < 0 ? 'g over' : 'g'}`}
             </Text>
-          </Column>
-        ))}
-      </Row>
+          </Text>
+        )}
+      />
     </Card>
   );
 }

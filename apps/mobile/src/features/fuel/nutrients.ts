@@ -4,3 +4,5 @@ export const NUTRIENTS = [
   { key: 'carbG', label: 'Carbs', color: 'info' },
   { key: 'fatG', label: 'Fat', color: 'accent' },
 ] as const;
+
+export type Nutrient = (typeof NUTRIENTS)[number];

@@ -1,0 +1,1 @@
+export { LogRecipeScreen as default } from '../../../features/fuel/meals/LogRecipeScreen';

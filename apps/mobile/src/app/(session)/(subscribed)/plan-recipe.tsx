@@ -1,0 +1,1 @@
+export { PlanRecipeScreen as default } from '../../../features/fuel/plan/PlanRecipeScreen';

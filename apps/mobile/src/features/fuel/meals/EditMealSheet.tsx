@@ -1,0 +1,24 @@
+import type { MealLog } from '@muster/core/fuel/meal-log';
+import { formatNumber } from '@muster/core/units/format';
+import { deleteRecords, saveRecords } from '../../../sync/writes';
+import { useSave } from '../use-save';
+import { ManualMealSheet } from './ManualMealSheet';
+import { MealServingsSheet } from './MealServingsSheet';
+
+export function EditMealSheet({ meal, onClose }: { meal: MealLog; onClose: () => void }) {
+  const save = useSave(onClose);
+  const MealSheet = meal.recipeId === null ? ManualMealSheet : MealServingsSheet;
+  return (
+    <MealSheet
+      meal={meal}
+
+      onSave={(changes) => save(saveRecords('mealLogs', [{ ...meal, ...changes }]), 'Meal saved')}
+      deletion={{
+        title: 'Delete this meal?',
+        message: `Its ${formatNumber(meal.kcal)} kcal will come off the day’s total.`,
+        onConfirm: () => save(deleteRecords('mealLogs', [meal.id]), 'Meal deleted'),
+      }}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  getPlanBounds,
+  getPlanWeek,
+  sortPlanEntries,
+  type MealPlanEntry,
+} from '@muster/core/fuel/meal-plan';
+import { filterByDateRange, listDates } from '@muster/core/lib/dates';
+import { formatCount } from '@muster/core/lib/text';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Column } from '../../../components/ui/Column';
+import { Notice } from '../../../components/ui/Notice';
+import { screenContentStyle } from '../../../components/ui/Screen';
+import { selectToday } from '../../../store/app-slice';
+import { useAppSelector } from '../../../store/hooks';
+import { showFuelSection } from '../navigation';
+import { selectRecipesById } from '../recipes/selectors';
+import { rebuildShoppingList } from '../shopping/shopping-actions';
+import { useSave } from '../use-save';
+import { EditPlanEntrySheet } from './EditPlanEntrySheet';
+import { PlanDayCard } from './PlanDayCard';
+import { selectPlanEntries } from './selectors';
+import { WeekStepper } from './WeekStepper';
+
+function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
+  const recipesById = useAppSelector(selectRecipesById);
+  const save = useSave(() => showFuelSection('shopping'));
+  if (entries.length === 0) {
+    return (
+      <Notice message="Tap a meal below to choose its recipe. Then build your shopping list here." />
+    );
+  }
+
+  const unavailableCount = entries.filter(({ recipeId }) => !recipesById.has(recipeId)).length;
+  return (
+    <>
+      {unavailableCount > 0 ? (
+        <Notice
+          tone="amber"
+          message={`The totals and the shopping list leave out ${formatCount(unavailableCount, 'meal')} whose recipe is unavailable. Check your connection, or choose another recipe.`}
+        />
+      ) : null}
+      <Button
+        variant="primary"
+        icon="cart"
+        label="Build shopping list"
+        isDisabled={unavailableCount === entries.length}
+        onPress={() => void save(rebuildShoppingList(entries), 'Shopping list built')}
+      />
+    </>
+  );
+}
+
+export function PlanSection() {
+  const today = useAppSelector(selectToday);
+  const allEntries = useAppSelector(selectPlanEntries);
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [editedEntry, setEditedEntry] = useState<MealPlanEntry | null>(null);
+  const week = getPlanWeek(today, weekOffset);
+  const entries = sortPlanEntries(filterByDateRange(allEntries, week));
+
+  return (
+    <>
+      <FlatList
+        data={listDates(week)}
+        renderItem={({ item: date }) => (
+          <PlanDayCard
+            date={date}
+            entries={entries.filter((entry) => entry.date === date)}
+            onEdit={setEditedEntry}
+          />
+        )}
+        ListHeaderComponent={
+          <Column gap="md">
+            <WeekStepper
+              week={week}
+              bounds={getPlanBounds(today)}
+              onStep={(weekCount) => setWeekOffset(weekOffset + weekCount)}
+            />
+            <BuildListAction entries={entries} />
+          </Column>
+        }
+        initialNumToRender={3}
+        contentContainerStyle={screenContentStyle}
+      />
+      {editedEntry ? (
+        <EditPlanEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { recipeSchema, type RecipesById } from '@muster/core/fuel/recipe';
+import { buildSearchIndex } from '@muster/core/fuel/recipe-search';
+import { createSelector } from '@reduxjs/toolkit';
+import type { RootState } from '../../../store/types';
+import { createRecordsSelector } from '../../../sync/selectors';
+import { selectPlanEntries } from '../plan/selectors';
+
+/** Empty if an older app stored another shape. Opening Fuel then fetches the library again. */
+const selectOfflineRecipes = createSelector(
+  [(state: RootState) => state.recipes.recipesJson],
+  (recipesJson) => recipeSchema.array().safeParse(JSON.parse(recipesJson)).data ?? [],
+);
+
+const selectRecipes = (state: RootState) => state.recipes.library ?? selectOfflineRecipes(state);
+
+export const selectIsLibraryFetched = (state: RootState) => state.recipes.library !== null;
+
+export const selectIsLibraryPartial = (state: RootState) =>
+  !selectIsLibraryFetched(state) && state.recipes.isPartial;
+
+export const selectRecipesErrorMessage = (state: RootState) => state.recipes.errorMessage;
+
+export const selectRecipesById = createSelector(
+  [selectRecipes],
+  (recipes): RecipesById => new Map(recipes.map((recipe) => [recipe.id, recipe])),
+);
+
+export function selectRecipeTitle(state: RootState, recipeId: string): string {
+  return selectRecipesById(state).get(recipeId)?.title ?? 'Recipe unavailable';
+}
+
+export const selectSearchIndex = createSelector([selectRecipes], buildSearchIndex);
+
+export const selectFavoriteIds = createSelector(
+  [createRecordsSelector('favorites')],
+  (favorites) => new Set(favorites.map(({ recipeId }) => recipeId)),
+);
+
+/** The favourite and planned recipes, which the offline copy keeps first. */
+export const selectPinnedRecipeIds = createSelector(
+  [selectFavoriteIds, selectPlanEntries],
+  (favoriteIds, entries) => new Set([...favoriteIds, ...entries.map(({ recipeId }) => recipeId)]),
+);

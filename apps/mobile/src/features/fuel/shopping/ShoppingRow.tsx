@@ -1,0 +1,46 @@
+import { formatAmount } from '@muster/core/fuel/amount-format';
+import type { ShoppingItem } from '@muster/core/fuel/shopping-list';
+import { StyleSheet } from 'react-native';
+import { colors, sizes, spacing } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
+import { Touchable } from '../../../components/ui/Touchable';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectUnits } from '../../../sync/selectors';
+import { IngredientText } from '../IngredientText';
+import { setItemChecked } from './shopping-actions';
+
+export function ShoppingRow({ item }: { item: ShoppingItem }) {
+  const dispatch = useAppDispatch();
+  const units = useAppSelector(selectUnits);
+  // A manual item keeps the unit that was typed.
+  const amount = formatAmount(item, item.manual ? 'metric' : units);
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`${item.name}, ${amount}`}
+      aria-checked={item.checked}
+      onPress={() => void dispatch(setItemChecked(item, !item.checked))}
+      style={styles.row}
+    >
+      <Icon
+        name={item.checked ? 'checkmark-circle' : 'ellipse-outline'}
+        color={item.checked ? 'green' : 'outline'}
+        size={24}
+      />
+      <IngredientText name={item.name} amount={amount} isChecked={item.checked} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+});

@@ -1,0 +1,3 @@
+import { createRecordsSelector } from '../../../sync/selectors';
+
+export const selectShoppingItems = createRecordsSelector('shoppingItems');

@@ -1,0 +1,42 @@
+import type { Ingredient } from '@muster/core/fuel/ingredient';
+import type { MealPlanEntry } from '@muster/core/fuel/meal-plan';
+import { buildShoppingList, type ShoppingItem } from '@muster/core/fuel/shopping-list';
+import { shallowEqual } from 'react-redux';
+import { deleteRecords, saveRecords, type SaveThunk } from '../../../sync/writes';
+import { selectRecipesById } from '../recipes/selectors';
+import { selectShoppingItems } from './selectors';
+
+/** Writes only the differences, so that it does not undo another phone's check-offs. */
+export function rebuildShoppingList(entries: readonly MealPlanEntry[]): SaveThunk {
+  return (dispatch, getState) => {
+    const currentItems = selectShoppingItems(getState());
+    const newItems = buildShoppingList(entries, selectRecipesById(getState()), currentItems);
+
+    const currentItemsById = new Map(currentItems.map((item) => [item.id, item]));
+    const newIds = new Set(newItems.map(({ id }) => id));
+    const changedItems = newItems.filter(
+      (item) => !shallowEqual(item, currentItemsById.get(item.id)),
+    );
+    const deletedIds = [...currentItemsById.keys()].filter((id) => !newIds.has(id));
+    return dispatch(saveRecords('shoppingItems', changedItems, deletedIds));
+  };
+}
+
+export function addManualItem(ingredient: Ingredient): SaveThunk {
+  return (dispatch, _getState, { ports }) => {
+    const item = { ...ingredient, id: ports.createUuid(), checked: false, manual: true };
+    return dispatch(saveRecords('shoppingItems', [item]));
+  };
+}
+
+export function setItemChecked(item: ShoppingItem, checked: boolean): SaveThunk {
+  return saveRecords('shoppingItems', [{ ...item, checked }]);
+}
+
+export function clearCheckedItems(): SaveThunk {
+  return (dispatch, getState) => {
+    const checkedItems = selectShoppingItems(getState()).filter((item) => item.checked);
+    const checkedIds = checkedItems.map(({ id }) => id);
+    return dispatch(deleteRecords('shoppingItems', checkedIds));
+  };
+}
