@@ -66,3 +66,13 @@ export const programSchema = programSummarySchema.extend({
   recoveryWorkout: workoutSchema,
 });
 export type Program = z.infer<typeof programSchema>;
+
+/** The movements whose loads the program sets from a max, in order of first use. */
+export function listPercentageLiftIds({ workouts }: Program): string[] {
+  const movementIds = workouts
+    .flatMap(({ blocks }) => blocks)
+    .flatMap(({ steps }) => steps)
+    .filter((step) => step.kind === 'sets' && step.pctOfMax !== undefined)
+    .map(({ movementId }) => movementId);
+  return [...new Set(movementIds)];
+}

@@ -1,8 +1,11 @@
 import type { Profile } from '../accounts/user';
 import { sortBy } from '../lib/arrays';
-import { programSummarySchema, type ProgramSummary } from './program';
+import type { ProgramSummary } from './program';
 
 type Preferences = Pick<Profile, 'goal' | 'daysPerWeek'>;
+
+/** The profile states no fitness level, so an advanced program must fit the days much better. */
+const LEVEL_PENALTIES = { beginner: 0, intermediate: 2, advanced: 6 };
 
 /** Lower is better. The weights order the criteria: goal, then available days, then level. */
 function calculateMismatch(program: ProgramSummary, { goal, daysPerWeek }: Preferences): number {
@@ -10,8 +13,7 @@ function calculateMismatch(program: ProgramSummary, { goal, daysPerWeek }: Prefe
   const goalPenalty = goalIndex === -1 ? 1000 : goalIndex * 25;
   const missingDayCount = Math.max(0, program.daysPerWeek - daysPerWeek);
   const unusedDayCount = Math.max(0, daysPerWeek - program.daysPerWeek);
-  const levelIndex = programSummarySchema.shape.level.options.indexOf(program.level);
-  return goalPenalty + missingDayCount * 20 + unusedDayCount * 3 + levelIndex * 2;
+  return goalPenalty + missingDayCount * 20 + unusedDayCount * 3 + LEVEL_PENALTIES[program.level];
 }
 
 /** Returns the programs with the recommended one first. */
@@ -20,4 +22,26 @@ export function rankPrograms(
   preferences: Preferences,
 ): ProgramSummary[] {
   return sortBy(programs, (program) => calculateMismatch(program, preferences));
+}
+
+/** Ranks the other programs that are no easier than `finished`. */
+export function rankNextPrograms(
+  programs: readonly ProgramSummary[],
+  finished: ProgramSummary,
+  preferences: Preferences,
+): ProgramSummary[] {
+  const candidates = programs.filter(
+    ({ id, level }) =>
+      id !== finished.id && LEVEL_PENALTIES[level] >= LEVEL_PENALTIES[finished.level],
+  );
+  return rankPrograms(candidates, preferences);
+}
+
+/** At most `dayCount` of the program's weekdays, evenly spread and ending on its last. */
+export function suggestWeekdays(
+  { suggestedWeekdays }: Pick<ProgramSummary, 'suggestedWeekdays'>,
+  dayCount: number,
+): number[] {
+  const countKept = (length: number) => Math.floor((length * dayCount) / suggestedWeekdays.length);
+  return suggestedWeekdays.filter((_weekday, index) => countKept(index + 1) > countKept(index));
 }

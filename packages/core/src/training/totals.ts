@@ -9,6 +9,8 @@ const DEFAULT_REST_SEC = 20;
 const WALKING_PACE_SEC_PER_KM = 720;
 /** Naismith's rule: one hour for every 600 m climbed. */
 const SECONDS_PER_METRE_CLIMBED = 6;
+/** 450 m an hour, for a climb whose distance is not given and so adds no time of its own. */
+const SECONDS_PER_METRE_OF_ASCENT = 8;
 const DEFAULT_PACES_SEC_PER_KM: Partial<Record<MovementKind, number>> = { run: 375, ruck: 630 };
 
 export interface WorkoutTotals {
@@ -29,9 +31,10 @@ export function estimateSetDuration(step: PrescribedStep): number {
   if (step.kind === 'sets') {
     return step.reps === undefined ? DEFAULT_SET_DURATION_SEC : step.reps * SECONDS_PER_REP;
   }
+  if (step.distanceM === undefined) return (step.gainM ?? 0) * SECONDS_PER_METRE_OF_ASCENT;
   const pace =
     step.paceSecPerKm ?? DEFAULT_PACES_SEC_PER_KM[step.movementKind] ?? WALKING_PACE_SEC_PER_KM;
-  return ((step.distanceM ?? 0) / 1000) * pace + (step.gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
+  return (step.distanceM / 1000) * pace + (step.gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
 }
 
 function estimateStepDuration(step: PrescribedStep): number {

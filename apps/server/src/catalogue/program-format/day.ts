@@ -3,7 +3,7 @@ import { slugSchema } from '@muster/core/lib/schemas';
 import { z } from 'zod';
 import { describeUnknownKey } from '../../content/content-file';
 import { addProblem, createReferenceSchema, parseNested } from './schema-helpers';
-import type { Variable } from './step-template';
+import type { Variable } from './variables';
 import { buildWorkout, notesSchema, type WorkoutTemplate } from './workout-template';
 
 /** A planned workout's id joins a program's id and a day's, and must itself fit `slugSchema`. */

@@ -8,29 +8,12 @@ import {
   percentageSchema,
   weightSchema,
 } from './quantities';
-import { addProblem, createReferenceSchema, createSelectedUnion } from './schema-helpers';
+import { addProblem, createReferenceSchema } from './schema-helpers';
+import { allowVariable, resolveValue, type Variable, type VariableResolver } from './variables';
 
-const VARIABLE_PREFIX = '$';
 const ENDURANCE_KINDS: MovementKind[] = ['run', 'ruck', 'climb', 'cardio'];
 const SETS_ONLY_KEYS = ['sets', 'reps', 'toFailure', 'perSide', 'ofMax', 'load'] as const;
 const ENDURANCE_ONLY_KEYS = ['repeats', 'zone', 'gain', 'pack', 'pace'] as const;
-
-/** A `$name` in a step. Each day that uses the workout supplies a value, which `schema` parses. */
-export interface Variable {
-  name: string;
-  schema: z.ZodType<number>;
-}
-
-export type VariableResolver = (variable: Variable) => number;
-
-function allowVariable(schema: z.ZodType<number>) {
-  const variableSchema = z
-    .string()
-    .transform((text): Variable => ({ name: text.slice(VARIABLE_PREFIX.length), schema }));
-  return createSelectedUnion((input) =>
-    typeof input === 'string' && input.startsWith(VARIABLE_PREFIX) ? variableSchema : schema,
-  ).optional();
-}
 
 const setsFields = setsStepSchema.shape;
 const enduranceFields = intervalsStepSchema.shape;
@@ -96,7 +79,7 @@ export function createStepTemplateSchema(movementsById: ReadonlyMap<string, Move
 
 export function buildStep(template: StepTemplate, resolveVariable: VariableResolver): Step {
   const resolve = (value: number | Variable | undefined) =>
-    typeof value === 'object' ? resolveVariable(value) : value;
+    value === undefined ? undefined : resolveValue(value, resolveVariable);
 
   const kind = getStepKind(template);
   const common = {

@@ -4,6 +4,7 @@ import {
   MAX_STEPS_PER_BLOCK,
   blockSchema,
   workoutSchema,
+  type Block,
   type BlockClock,
   type Workout,
 } from '@muster/core/catalogue/workout';
@@ -11,38 +12,20 @@ import { createTextSchema, slugSchema } from '@muster/core/lib/schemas';
 import { z } from 'zod';
 import { durationSchema } from './quantities';
 import { addProblem, createReferenceSchema, createSelectedUnion } from './schema-helpers';
-import {
-  buildStep,
-  createStepTemplateSchema,
-  getStepKind,
-  type VariableResolver,
-} from './step-template';
+import { buildStep, createStepTemplateSchema, getStepKind } from './step-template';
+import { allowVariable, resolveValue, type VariableResolver } from './variables';
 
 const MAX_CLOCK_DURATION_SEC = 7200;
 
 /** A workout's notes and a day's notes are joined, and together must fit `workoutSchema`. */
 export const notesSchema = createTextSchema(390).min(1);
 
-const clockFieldsSchema = z.object({
-  clock: z.enum(['stopwatch', 'interval', 'countdown', 'emom', 'amrap']).optional(),
-  time: durationSchema.pipe(z.number().positive().max(MAX_CLOCK_DURATION_SEC)).optional(),
-});
+const clockDurationSchema = durationSchema.pipe(
+  z.number().positive().max(MAX_CLOCK_DURATION_SEC).multipleOf(60, 'Use whole minutes.'),
+);
 
-function buildClock(
-  { clock: type, time: durationSec }: z.output<typeof clockFieldsSchema>,
-  context: z.RefinementCtx,
-): BlockClock | undefined {
-  if (type === undefined || type === 'stopwatch' || type === 'interval') {
-    if (durationSec === undefined) return type && { type };
-    addProblem(context, ['time'], 'Only a countdown, emom or amrap clock takes a time.');
-  } else if (durationSec === undefined) {
-    addProblem(context, ['clock'], `The ${type} clock needs a time, such as "12 min".`);
-  } else if (type === 'emom' && durationSec % 60 !== 0) {
-    addProblem(context, ['time'], 'An emom clock runs for whole minutes.');
-  } else {
-    return { type, durationSec };
-  }
-  return z.NEVER;
+function isFixedLengthClock(type: BlockClock['type'] | undefined) {
+  return type === 'countdown' || type === 'emom' || type === 'amrap';
 }
 
 export function createBlockTemplateSchema(movementsById: ReadonlyMap<string, Movement>) {
@@ -51,21 +34,23 @@ export function createBlockTemplateSchema(movementsById: ReadonlyMap<string, Mov
       title: blockSchema.shape.title,
       role: blockSchema.shape.role.default('main'),
       format: blockSchema.shape.format.default('straight'),
-      ...clockFieldsSchema.shape,
+      clock: z.enum(['stopwatch', 'interval', 'countdown', 'emom', 'amrap']).optional(),
+      time: allowVariable(clockDurationSchema),
       steps: z.array(createStepTemplateSchema(movementsById)).min(1).max(MAX_STEPS_PER_BLOCK),
     })
-    .transform(({ clock, time, ...block }, context) => ({
-      ...block,
-      clock: buildClock({ clock, time }, context),
-    }));
+    .refine(({ clock, time }) => isFixedLengthClock(clock) === (time !== undefined), {
+      path: ['time'],
+      error: 'A countdown, emom or amrap clock needs a time, and no other block takes one.',
+    });
 }
 
 type BlockTemplateSchema = ReturnType<typeof createBlockTemplateSchema>;
+type BlockTemplate = z.output<BlockTemplateSchema>;
 
 /** Each of a workout's blocks is written in place, or is the id of a block in `libraryBlocks`. */
 export function createWorkoutTemplateSchema(
   blockTemplateSchema: BlockTemplateSchema,
-  libraryBlocks: ReadonlyMap<string, z.output<BlockTemplateSchema>>,
+  libraryBlocks: ReadonlyMap<string, BlockTemplate>,
 ) {
   const blockReferenceSchema = createReferenceSchema('block', libraryBlocks);
   const blockEntrySchema = createSelectedUnion((input) =>
@@ -102,6 +87,19 @@ export function createTemplateMapSchema<Template>(templateSchema: z.ZodType<Temp
     .transform((templates) => new Map(Object.entries(templates)));
 }
 
+function buildBlock(
+  { clock: type, time = 0, steps, ...block }: BlockTemplate,
+  resolveVariable: VariableResolver,
+): Block {
+  return {
+    ...block,
+    clock: isFixedLengthClock(type)
+      ? { type, durationSec: resolveValue(time, resolveVariable) }
+      : type && { type },
+    steps: steps.map((step) => buildStep(step, resolveVariable)),
+  };
+}
+
 export function buildWorkout(
   id: string,
   { key, test, benchmark, blocks, ...text }: WorkoutTemplate,
@@ -113,9 +111,6 @@ export function buildWorkout(
     isKey: key,
     isTest: test,
     benchmarkName: benchmark,
-    blocks: blocks.map((block) => ({
-      ...block,
-      steps: block.steps.map((step) => buildStep(step, resolveVariable)),
-    })),
+    blocks: blocks.map((block) => buildBlock(block, resolveVariable)),
   };
 }

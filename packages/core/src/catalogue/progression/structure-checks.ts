@@ -1,10 +1,11 @@
 import { groupBy } from '../../lib/arrays';
 import { DAYS_PER_WEEK } from '../../lib/dates';
+import { calculateMean, roundHalfUp } from '../../lib/math';
 import { formatDuration } from '../../units/format';
 import { phaseSchema } from '../workout';
 import { createFinding, exceedsLimit, formatPercent, type Finding } from './check';
 import { isLongRuck } from './load-checks';
-import { findPeak, type ProgramMeasures } from './measures';
+import { findPeak, type ProgramMeasures, type WeekMeasures } from './measures';
 
 const MAX_FIRST_WEEK_GROWTH = 1.25;
 const MIN_EASY_FRACTION = 0.75;
@@ -12,13 +13,25 @@ const MIN_EASY_FRACTION = 0.75;
 const MIN_HARD_DAY_SEC = 5 * 60;
 const MAX_HARD_DAYS_PER_WEEK = 2;
 const MAX_CONSECUTIVE_LOADING_WEEKS = 3;
-const MAX_DELOAD_FRACTION = 0.8;
-const MAX_TAPER_FRACTION = 0.6;
+const DELOAD_CUT = { min: 0.2, max: 0.3 };
+const TAPER_CUT = { min: 0.4, max: 0.6 };
 const MAX_TAPER_WEEKS = 2;
 const MIN_DAYS_FROM_LONG_RUCK_TO_EVENT = 10;
 const MIN_REHEARSAL_FRACTION = 0.7;
 /** 80% of a multiple of five is a whole number, so a first amber day cuts exactly 20%. */
 const FIRST_WORKOUT_SET_MULTIPLE = 5;
+
+/** Reports a week whose time is not between `min` and `max` below `referenceSec`. */
+function* checkVolumeCut(
+  { week, durationSec }: Pick<WeekMeasures, 'week' | 'durationSec'>,
+  referenceSec: number,
+  { min, max }: { min: number; max: number },
+): Iterable<Finding> {
+  const cut = roundHalfUp(1 - durationSec / referenceSec, 2);
+  if (cut >= min && cut <= max) return;
+  const message = `${formatDuration(durationSec)} is ${formatPercent(cut)} below the peak of ${formatDuration(referenceSec)}; expected ${formatPercent(min)} to ${formatPercent(max)}.`;
+  yield { week, message };
+}
 
 export function* checkEntry({ program, weeks: [firstWeek] }: ProgramMeasures): Iterable<Finding> {
   const { weeklyDurationSec } = program.entry;
@@ -79,11 +92,7 @@ export function* checkDeload({ weeks }: ProgramMeasures): Iterable<Finding> {
         yield { week, message: `It makes ${loadingDurationsSec.length} weeks without a deload.` };
       }
     } else if (loadingDurationsSec.length > 0) {
-      const fraction = durationSec / Math.max(...loadingDurationsSec);
-      if (exceedsLimit(fraction, MAX_DELOAD_FRACTION)) {
-        const message = `It has ${formatPercent(fraction)} of the time of the biggest week since the last deload; the limit is ${formatPercent(MAX_DELOAD_FRACTION)}.`;
-        yield { week, message };
-      }
+      yield* checkVolumeCut({ week, durationSec }, Math.max(...loadingDurationsSec), DELOAD_CUT);
       loadingDurationsSec = [];
     }
   }
@@ -98,18 +107,17 @@ export function* checkPhases({ program }: ProgramMeasures): Iterable<Finding> {
 }
 
 export function* checkTaper({ workouts, weeks, goalEvent }: ProgramMeasures): Iterable<Finding> {
-  const lastWeek = weeks.at(-1);
-  if (!goalEvent || !lastWeek) return;
-  const { week } = lastWeek;
+  const taperWeeks = weeks.filter(({ phase }) => phase === 'taper');
+  const week = taperWeeks[0]?.week;
+  if (!goalEvent || week === undefined) return;
 
-  if (weeks.filter(({ phase }) => phase === 'taper').length > MAX_TAPER_WEEKS) {
+  if (taperWeeks.length > MAX_TAPER_WEEKS) {
     yield { week, message: `The taper is longer than ${MAX_TAPER_WEEKS} weeks.` };
   }
-  const fraction = lastWeek.durationSec / findPeak(weeks, ({ durationSec }) => durationSec);
-  if (exceedsLimit(fraction, MAX_TAPER_FRACTION)) {
-    const message = `It has ${formatPercent(fraction)} of the time of the peak week; the limit is ${formatPercent(MAX_TAPER_FRACTION)}.`;
-    yield { week, message };
-  }
+  const meanSec = calculateMean(taperWeeks.map(({ durationSec }) => durationSec));
+  const peakSec = findPeak(weeks, ({ durationSec }) => durationSec);
+  yield* checkVolumeCut({ week, durationSec: meanSec }, peakSec, TAPER_CUT);
+
   for (const ruck of workouts.filter(isLongRuck)) {
     const dayCount = goalEvent.dayNumber - ruck.dayNumber;
     if (dayCount >= MIN_DAYS_FROM_LONG_RUCK_TO_EVENT) continue;
