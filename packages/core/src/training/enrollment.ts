@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { weekdaysSchema } from '../catalogue/program';
+import { weekdaysSchema, type ProgramSummary } from '../catalogue/program';
 import { localDateSchema, slugSchema, uuidSchema } from '../lib/schemas';
+import { formatCount } from '../lib/text';
 
 /** The current week and day are not stored: `buildSchedule` derives them from the logs. */
 export const enrollmentSchema = z.object({
@@ -21,5 +22,22 @@ export const enrollmentSchema = z.object({
     .object({ date: localDateSchema, workoutId: slugSchema.nullable() })
     .nullable()
     .default(null),
+  /** When the athlete last chose to carry on rather than step back. */
+  stepBackDeclinedDate: localDateSchema.nullable().default(null),
+  /** Set when the status becomes `completed`. */
+  endDate: localDateSchema.nullable().default(null),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;
+
+/** The choices that lay a program on the calendar. */
+export function createScheduleChoicesSchema({ daysPerWeek }: Pick<ProgramSummary, 'daysPerWeek'>) {
+  return z.object({
+    startDate: localDateSchema,
+    trainingWeekdays: weekdaysSchema.max(
+      daysPerWeek,
+      `Choose at most ${formatCount(daysPerWeek, 'day')}. The rest days are part of the program.`,
+    ),
+    eventDate: localDateSchema.nullable(),
+  });
+}
+export type ScheduleChoices = z.infer<ReturnType<typeof createScheduleChoicesSchema>>;

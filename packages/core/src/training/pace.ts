@@ -1,7 +1,7 @@
 import type { MovementKind } from '../catalogue/movement';
 import type { EnduranceStep } from '../catalogue/workout';
 import { sortBy } from '../lib/arrays';
-import { roundToIncrement } from '../lib/math';
+import { roundHalfUp } from '../lib/math';
 import type { Benchmark } from './benchmark';
 
 const RIEGEL_EXPONENT = 1.06;
@@ -9,7 +9,11 @@ const REFERENCE_RUN_DISTANCE_M = 5000;
 /** Riegel's formula is unreliable outside this range. */
 const RIEGEL_RANGE_M = { min: 1500, max: 21_200 };
 const MAX_PACK_DIFFERENCE_KG = 5;
-const PACE_INCREMENT_SEC = 5;
+/** A pace outside this range comes from a typing mistake or an abandoned test. */
+const PLAUSIBLE_PACE_SEC_PER_KM = { min: 130, max: 1200 };
+const MIN_RACE_ZONE = 4;
+/** Fine enough that a pace per mile is also right to the second. */
+const PACE_DECIMAL_PLACES = 2;
 
 /** Multiples of the reference pace for zones 1 to 5. */
 const PACE_FACTORS = {
@@ -23,8 +27,21 @@ export function calculatePace(durationSec: number, distanceM: number): number {
   return durationSec / (distanceM / 1000);
 }
 
+function isInRiegelRange(distanceM: number): boolean {
+  return distanceM >= RIEGEL_RANGE_M.min && distanceM <= RIEGEL_RANGE_M.max;
+}
+
+/** Riegel's formula. */
 export function predictRunTime({ valueSec, distanceM }: TimedDistance, targetM: number): number {
   return valueSec * (targetM / distanceM) ** RIEGEL_EXPONENT;
+}
+
+function isUsableReference(benchmark: Benchmark): benchmark is TimedDistance {
+  const { kind, distanceM, valueSec } = benchmark;
+  if (distanceM === null || distanceM < RIEGEL_RANGE_M.min) return false;
+  if (kind === 'run' && !isInRiegelRange(distanceM)) return false;
+  const pace = calculatePace(valueSec, distanceM);
+  return pace >= PLAUSIBLE_PACE_SEC_PER_KM.min && pace <= PLAUSIBLE_PACE_SEC_PER_KM.max;
 }
 
 /** The latest run benchmark in Riegel's range, or the latest ruck benchmark with a similar pack. */
@@ -33,13 +50,21 @@ export function findReferenceBenchmark(
   kind: 'run' | 'ruck',
   packKg = 0,
 ): TimedDistance | undefined {
-  const candidates = benchmarks.filter((benchmark): benchmark is TimedDistance => {
-    if (benchmark.kind !== kind || benchmark.distanceM === null) return false;
-    return kind === 'run'
-      ? benchmark.distanceM >= RIEGEL_RANGE_M.min && benchmark.distanceM <= RIEGEL_RANGE_M.max
-      : Math.abs((benchmark.packKg ?? 0) - packKg) <= MAX_PACK_DIFFERENCE_KG;
-  });
-  return sortBy(candidates, (benchmark) => benchmark.date).at(-1);
+  const candidates = benchmarks
+    .filter((benchmark) => benchmark.kind === kind)
+    .filter((benchmark) => Math.abs((benchmark.packKg ?? 0) - packKg) <= MAX_PACK_DIFFERENCE_KG)
+    .filter(isUsableReference);
+  // The id breaks a tie between dates, so that every phone picks the same benchmark.
+  return sortBy(candidates, ({ date, id }) => `${date} ${id}`).at(-1);
+}
+
+/** A hard, steady run over a set distance is a race, and takes the pace predicted for it. */
+function calculateRunPace(step: EnduranceStep, benchmark: TimedDistance, factor: number): number {
+  const predictPace = (targetM: number) =>
+    calculatePace(predictRunTime(benchmark, targetM), targetM);
+  const { kind, zone, distanceM = 0 } = step;
+  const isRace = kind === 'steady' && zone >= MIN_RACE_ZONE && isInRiegelRange(distanceM);
+  return isRace ? predictPace(distanceM) : predictPace(REFERENCE_RUN_DISTANCE_M) * factor;
 }
 
 /** Seconds per km for a flat run or ruck, or undefined without a comparable benchmark. */
@@ -53,9 +78,9 @@ export function calculatePersonalPace(
   const factor = PACE_FACTORS[kind][step.zone - 1];
   if (!benchmark || !factor) return undefined;
 
-  const referencePace =
+  const pace =
     kind === 'run'
-      ? calculatePace(predictRunTime(benchmark, REFERENCE_RUN_DISTANCE_M), REFERENCE_RUN_DISTANCE_M)
-      : calculatePace(benchmark.valueSec, benchmark.distanceM);
-  return Math.max(PACE_INCREMENT_SEC, roundToIncrement(referencePace * factor, PACE_INCREMENT_SEC));
+      ? calculateRunPace(step, benchmark, factor)
+      : calculatePace(benchmark.valueSec, benchmark.distanceM) * factor;
+  return roundHalfUp(pace, PACE_DECIMAL_PLACES);
 }

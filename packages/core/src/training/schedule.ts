@@ -1,6 +1,6 @@
 import type { PlannedWorkout } from '../catalogue/workout';
-import { sortBy } from '../lib/arrays';
-import { addDays, getWeekday, type LocalDate } from '../lib/dates';
+import { groupBy, sortBy } from '../lib/arrays';
+import { DAYS_PER_WEEK, addDays, getWeekday, type LocalDate } from '../lib/dates';
 import type { Enrollment } from './enrollment';
 import type { LogSummary } from './log-record';
 
@@ -19,68 +19,67 @@ export interface ScheduledWorkout {
 }
 
 /** How the remaining workouts fit before the event date. */
-export type EventFit = 'fits' | 'weeks_to_spare' | 'too_soon' | 'passed';
+export interface EventFit {
+  status: 'fits' | 'weeks_to_spare' | 'too_soon' | 'passed';
+  /** The event date that would need no workout dropped and leave no day spare. */
+  idealDate: LocalDate;
+}
 
 export interface Schedule {
   /** In date order. Empty when the program is complete. */
   upcoming: ScheduledWorkout[];
   /** Workouts omitted so that the last one lands on the event date. */
   dropped: PlannedWorkout[];
-  /** Null without an event date. */
+  /** Null without an event date, and once the program is complete. */
   eventFit: EventFit | null;
 }
 
-/** A gap this long between the plan's natural end and the event is reported. */
-const MIN_SPARE_DAYS = 7;
-
 /** A key workout or a test stays due after a recovery session was done in its place. */
-export function isCompletedByLog(
-  workout: PlannedWorkout,
-  log: ScheduleLog,
-  { id, restartPoint }: Enrollment,
-): boolean {
-  if (log.enrollmentId !== id || log.plannedWorkoutId !== workout.id) return false;
+function isCompletedByLog(workout: PlannedWorkout, log: ScheduleLog, { restartPoint }: Enrollment) {
   if (restartPoint && workout.week >= restartPoint.week && log.date < restartPoint.date) {
     return false;
   }
   return log.adjustment !== 'recovery' || !(workout.isKey || workout.isTest);
 }
 
-function listRemainingWorkouts({ workouts, enrollment, logs }: ScheduleInputs): PlannedWorkout[] {
-  const enrollmentLogs = logs.filter((log) => log.enrollmentId === enrollment.id);
-  return workouts.filter(
-    (workout) =>
-      workout.week >= (enrollment.restartPoint?.week ?? 1) &&
-      !enrollment.skippedWorkoutIds.includes(workout.id) &&
-      !enrollmentLogs.some((log) => isCompletedByLog(workout, log, enrollment)),
+export function listCompletedWorkouts({ workouts, enrollment, logs }: ScheduleInputs) {
+  const logsByWorkoutId = groupBy(
+    logs.filter((log) => log.enrollmentId === enrollment.id),
+    (log) => log.plannedWorkoutId,
+  );
+  return workouts.filter((workout) =>
+    logsByWorkoutId.get(workout.id)?.some((log) => isCompletedByLog(workout, log, enrollment)),
   );
 }
 
 export function isTrainingDate(date: LocalDate, enrollment: Enrollment): boolean {
   if (enrollment.dayOverride?.date === date) return enrollment.dayOverride.workoutId !== null;
-  return date === enrollment.startDate || enrollment.trainingWeekdays.includes(getWeekday(date));
+  if (date <= enrollment.startDate) return date === enrollment.startDate;
+  return enrollment.trainingWeekdays.includes(getWeekday(date));
+}
+
+export function hasTrainedToday({ enrollment, logs, today }: ScheduleInputs): boolean {
+  return logs.some((log) => log.enrollmentId === enrollment.id && log.date === today);
 }
 
 /** The next `dateCount` training dates. Today is used up once it has a log of this enrollment. */
-function listTrainingDates({ enrollment, logs, today }: ScheduleInputs, dateCount: number) {
-  const hasLogToday = logs.some((log) => log.enrollmentId === enrollment.id && log.date === today);
-  const firstFreeDate = hasLogToday ? addDays(today, 1) : today;
-
+function listTrainingDates(inputs: ScheduleInputs, dateCount: number): LocalDate[] {
   const dates: LocalDate[] = [];
-  let date = enrollment.startDate > firstFreeDate ? enrollment.startDate : firstFreeDate;
+  let date = hasTrainedToday(inputs) ? addDays(inputs.today, 1) : inputs.today;
   while (dates.length < dateCount) {
-    if (isTrainingDate(date, enrollment)) dates.push(date);
+    if (isTrainingDate(date, inputs.enrollment)) dates.push(date);
     date = addDays(date, 1);
   }
   return dates;
 }
 
+/** Pairs workouts with dates in order, after moving the athlete's choice to the first date. */
 function assignDates(
   workouts: readonly PlannedWorkout[],
   dates: readonly LocalDate[],
-  firstWorkoutId: string | null,
+  chosenId: string | null,
 ): ScheduledWorkout[] {
-  const ordered = sortBy(workouts, (workout) => (workout.id === firstWorkoutId ? 0 : 1));
+  const ordered = sortBy(workouts, (workout) => (workout.id === chosenId ? 0 : 1));
   return dates.flatMap((date, index) => {
     const workout = ordered[index];
     return workout ? { workout, date } : [];
@@ -91,29 +90,76 @@ function isDroppable(workout: PlannedWorkout): boolean {
   return !workout.isKey && !workout.isTest && workout.phase !== 'taper';
 }
 
-export function buildSchedule(inputs: ScheduleInputs): Schedule {
+function scheduleWorkouts(workouts: readonly PlannedWorkout[], inputs: ScheduleInputs): Schedule {
   const { eventDate, dayOverride } = inputs.enrollment;
-  const remaining = listRemainingWorkouts(inputs);
-  const dates = listTrainingDates(inputs, remaining.length);
+  const dates = listTrainingDates(inputs, workouts.length);
   const chosenId = dayOverride && dayOverride.date === dates[0] ? dayOverride.workoutId : null;
-  const unconstrained = { upcoming: assignDates(remaining, dates, chosenId), dropped: [] };
+  const unconstrained = { upcoming: assignDates(workouts, dates, chosenId), dropped: [] };
 
-  const naturalEndDate = dates.at(-1);
-  if (eventDate === null || !naturalEndDate) return { ...unconstrained, eventFit: null };
-  if (eventDate < inputs.today) return { ...unconstrained, eventFit: 'passed' };
+  const idealDate = dates.at(-1);
+  const lastWorkout = workouts.at(-1);
+  if (eventDate === null || !idealDate || !lastWorkout) return { ...unconstrained, eventFit: null };
+  if (eventDate < inputs.today) {
+    return { ...unconstrained, eventFit: { status: 'passed', idealDate } };
+  }
 
-  const preparationWorkouts = remaining.slice(0, -1);
+  const preparation = workouts.slice(0, -1);
   const preparationDates = dates.slice(0, -1).filter((date) => date < eventDate);
-  const excessCount = preparationWorkouts.length - preparationDates.length;
-  const dropped = preparationWorkouts
+  const excessCount = preparation.length - preparationDates.length;
+  const dropped = preparation
     .filter((workout) => isDroppable(workout) && workout.id !== chosenId)
     .slice(0, excessCount);
-  if (dropped.length < excessCount) return { ...unconstrained, eventFit: 'too_soon' };
+  if (dropped.length < excessCount) {
+    return { ...unconstrained, eventFit: { status: 'too_soon', idealDate } };
+  }
 
-  const retained = remaining.filter((workout) => !dropped.includes(workout));
+  const retained = preparation.filter((workout) => !dropped.includes(workout));
+  const hasWeeksToSpare = eventDate > addDays(idealDate, DAYS_PER_WEEK);
   return {
-    upcoming: assignDates(retained, [...preparationDates, eventDate], chosenId),
+    upcoming: [
+      ...assignDates(retained, preparationDates, chosenId),
+      { workout: lastWorkout, date: eventDate },
+    ],
     dropped,
-    eventFit: eventDate > addDays(naturalEndDate, MIN_SPARE_DAYS) ? 'weeks_to_spare' : 'fits',
+    eventFit: { status: hasWeeksToSpare ? 'weeks_to_spare' : 'fits', idealDate },
   };
+}
+
+/**
+ * Workouts that were dropped for the event and are now more than a week behind the athlete. They
+ * stay dropped when days become free, because week 2's workout has no place in week 9.
+ */
+export function listOutdatedWorkouts(inputs: ScheduleInputs): PlannedWorkout[] {
+  if (inputs.enrollment.eventDate === null) return [];
+  const latestWeek = listCompletedWorkouts(inputs).at(-1)?.week ?? 1;
+  return listRemainingWorkouts(inputs).filter(
+    (workout) => isDroppable(workout) && workout.week < latestWeek - 1,
+  );
+}
+
+/** The workouts with neither a log nor a skip since the restart point. */
+function listRemainingWorkouts(inputs: ScheduleInputs): PlannedWorkout[] {
+  const { restartPoint, skippedWorkoutIds, eventDate } = inputs.enrollment;
+  const completed = listCompletedWorkouts(inputs);
+  const isEventDone = eventDate !== null && completed.at(-1) === inputs.workouts.at(-1);
+  if (isEventDone) return [];
+
+  return inputs.workouts.filter(
+    (workout) =>
+      workout.week >= (restartPoint?.week ?? 1) &&
+      !skippedWorkoutIds.includes(workout.id) &&
+      !completed.includes(workout),
+  );
+}
+
+export function buildSchedule(inputs: ScheduleInputs): Schedule {
+  const outdated = listOutdatedWorkouts(inputs);
+  const current = listRemainingWorkouts(inputs).filter((workout) => !outdated.includes(workout));
+  const schedule = scheduleWorkouts(current, inputs);
+  return { ...schedule, dropped: [...outdated, ...schedule.dropped] };
+}
+
+/** The earliest program week with a workout to do. Undefined when the program is complete. */
+export function getCurrentWeek({ upcoming }: Schedule): number | undefined {
+  return sortBy(upcoming, ({ workout }) => workout.week)[0]?.workout.week;
 }
