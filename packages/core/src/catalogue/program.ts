@@ -76,3 +76,8 @@ export function listPercentageLiftIds({ workouts }: Program): string[] {
     .map(({ movementId }) => movementId);
   return [...new Set(movementIds)];
 }
+
+/** How long the program takes on `dayCount` training days a week. */
+export function countWeeksNeeded({ weeks, daysPerWeek }: ProgramSummary, dayCount: number): number {
+  return Math.ceil((weeks * daysPerWeek) / dayCount);
+}

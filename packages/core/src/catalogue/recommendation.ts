@@ -24,17 +24,15 @@ export function rankPrograms(
   return sortBy(programs, (program) => calculateMismatch(program, preferences));
 }
 
-/** Ranks the other programs that are no easier than `finished`. */
-export function rankNextPrograms(
+/** Keeps the other programs that are no easier than `finished`. */
+export function filterNextPrograms(
   programs: readonly ProgramSummary[],
   finished: ProgramSummary,
-  preferences: Preferences,
 ): ProgramSummary[] {
-  const candidates = programs.filter(
+  return programs.filter(
     ({ id, level }) =>
       id !== finished.id && LEVEL_PENALTIES[level] >= LEVEL_PENALTIES[finished.level],
   );
-  return rankPrograms(candidates, preferences);
 }
 
 /** At most `dayCount` of the program's weekdays, evenly spread and ending on its last. */

@@ -1,6 +1,15 @@
-import { countDaysBetween, getWeekStart } from '../lib/dates';
-import type { Enrollment, ScheduleChoices } from './enrollment';
+import type { Program } from '../catalogue/program';
 import {
+  DAYS_PER_WEEK,
+  addDays,
+  countDaysBetween,
+  getWeekStart,
+  getWeekday,
+  type LocalDate,
+} from '../lib/dates';
+import { enrollmentSchema, type Enrollment, type ScheduleChoices } from './enrollment';
+import {
+  buildSchedule,
   getCurrentWeek,
   hasTrainedToday,
   listCompletedWorkouts,
@@ -11,8 +20,9 @@ import {
 } from './schedule';
 
 const MIN_BREAK_DAYS = 7;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
-export interface StepBack {
+interface StepBack {
   /** Whole days without a log, not counting today. */
   breakDayCount: number;
   week: number;
@@ -34,6 +44,20 @@ export function skipWorkout(enrollment: Enrollment, workoutId: string): Enrollme
     skippedWorkoutIds: [...new Set([...skippedWorkoutIds, workoutId])],
     dayOverride: dayOverride?.workoutId === workoutId ? null : dayOverride,
   };
+}
+
+/** The skipped workouts from the previous program week on. An older one would rewind the plan. */
+export function listRestorableWorkouts(
+  schedule: Schedule,
+  { workouts, enrollment }: ScheduleInputs,
+) {
+  const firstWeek = Math.max(
+    (getCurrentWeek(schedule) ?? 1) - 1,
+    enrollment.restartPoint?.week ?? 1,
+  );
+  return workouts.filter(
+    ({ id, week }) => week >= firstWeek && enrollment.skippedWorkoutIds.includes(id),
+  );
 }
 
 export function restoreWorkout(enrollment: Enrollment, workoutId: string): Enrollment {
@@ -65,6 +89,36 @@ export function changeSchedule(inputs: ScheduleInputs, choices: ScheduleChoices)
     ...outdated.map(({ id }) => id),
   ];
   return { ...inputs.enrollment, ...choices, skippedWorkoutIds };
+}
+
+/** The schedule that a form's `choices` would give. Null while no weekday is chosen. */
+export function previewSchedule(inputs: ScheduleInputs, choices: ScheduleChoices): Schedule | null {
+  if (choices.trainingWeekdays.length === 0) return null;
+  return buildSchedule({ ...inputs, enrollment: changeSchedule(inputs, choices) });
+}
+
+/** As `previewSchedule`, for a program that has not been started. */
+export function previewNewSchedule(program: Program, choices: ScheduleChoices, today: LocalDate) {
+  const enrollment = enrollmentSchema.parse({
+    id: NIL_UUID,
+    programId: program.id,
+    status: 'active',
+    startDate: today,
+    trainingWeekdays: program.suggestedWeekdays,
+  });
+  return previewSchedule({ workouts: program.workouts, enrollment, logs: [], today }, choices);
+}
+
+/** The first date from `earliestDate` on which a start makes program weeks match calendar weeks. */
+export function findAlignedStartDate(
+  earliestDate: LocalDate,
+  weekdays: readonly number[],
+): LocalDate {
+  const firstWeekday = Math.min(DAYS_PER_WEEK, ...weekdays);
+  return addDays(
+    earliestDate,
+    (firstWeekday - getWeekday(earliestDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+  );
 }
 
 /** Offered after 7 days without any log, and again 7 days after the athlete's last answer. */

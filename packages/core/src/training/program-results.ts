@@ -1,19 +1,20 @@
 import { listPercentageLiftIds, type Program } from '../catalogue/program';
 import { findTimedStep, type EnduranceStep } from '../catalogue/workout';
 import { groupBy, sortBy } from '../lib/arrays';
-import { filterByDateRange, type DateRange } from '../lib/dates';
+import { filterByDateRange, type DateRange, type LocalDate } from '../lib/dates';
 import type { Benchmark } from './benchmark';
+import type { Enrollment } from './enrollment';
 import { sortMaxes, type Max } from './max';
 import { predictRunTime } from './pace';
 
-export interface TestResult {
+interface TestResult {
   benchmark: Benchmark;
   /** The step that the test times, as the program writes it. */
   step: EnduranceStep;
 }
 
 export interface GoalProgress {
-  lastTest: TestResult;
+  lastTest: Benchmark;
   /** The event time that the test points to. Undefined when the two cannot be compared. */
   projectedSec: number | undefined;
   /** Positive while `projectedSec` is slower than the standard. */
@@ -65,7 +66,16 @@ export function findGoalProgress(
 
   const projectedSec = projectEventTime(lastTest, program);
   const gapSec = projectedSec && standardSec ? projectedSec - standardSec : undefined;
-  return { lastTest, projectedSec, gapSec };
+  return { lastTest: lastTest.benchmark, projectedSec, gapSec };
+}
+
+/** An enrollment that was finished before its start date spans only the day it ended. */
+export function getEnrollmentRange(
+  { startDate, endDate }: Enrollment,
+  today: LocalDate,
+): DateRange {
+  const to = endDate ?? today;
+  return { from: startDate < to ? startDate : to, to };
 }
 
 function pickFirstAndLast<Value>([first, ...later]: Value[]): FirstAndLast<Value>[] {

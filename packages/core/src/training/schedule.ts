@@ -28,7 +28,7 @@ export interface EventFit {
 export interface Schedule {
   /** In date order. Empty when the program is complete. */
   upcoming: ScheduledWorkout[];
-  /** Workouts omitted so that the last one lands on the event date. */
+  /** Workouts omitted so that the last one lands on the event date. A later date brings them back. */
   dropped: PlannedWorkout[];
   /** Null without an event date, and once the program is complete. */
   eventFit: EventFit | null;
@@ -155,8 +155,7 @@ function listRemainingWorkouts(inputs: ScheduleInputs): PlannedWorkout[] {
 export function buildSchedule(inputs: ScheduleInputs): Schedule {
   const outdated = listOutdatedWorkouts(inputs);
   const current = listRemainingWorkouts(inputs).filter((workout) => !outdated.includes(workout));
-  const schedule = scheduleWorkouts(current, inputs);
-  return { ...schedule, dropped: [...outdated, ...schedule.dropped] };
+  return scheduleWorkouts(current, inputs);
 }
 
 /** The earliest program week with a workout to do. Undefined when the program is complete. */

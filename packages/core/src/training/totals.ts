@@ -1,6 +1,13 @@
 import type { MovementKind } from '../catalogue/movement';
+import type { Program } from '../catalogue/program';
 import { sumBy } from '../lib/math';
-import type { PrescribedBlock, PrescribedStep, Prescription } from './prescription';
+import {
+  prescribeWorkout,
+  type AthleteContext,
+  type PrescribedBlock,
+  type PrescribedStep,
+  type Prescription,
+} from './prescription';
 import { listWorkingSteps } from './reduction';
 
 const SECONDS_PER_REP = 4;
@@ -57,4 +64,18 @@ export function calculateWorkoutTotals({ blocks }: Prescription): WorkoutTotals 
     distanceM: sumBy(enduranceSteps, (step) => (step.distanceM ?? 0) * getSetCount(step)),
     gainM: sumBy(enduranceSteps, (step) => (step.gainM ?? 0) * getSetCount(step)),
   };
+}
+
+/** The estimated seconds of each week. The goal event is left out, because it would hide the taper. */
+export function listWeeklyDurations(program: Program, athlete: AthleteContext): number[] {
+  const { workouts, goalEvent, recoveryWorkout } = program;
+  const training = goalEvent ? workouts.slice(0, -1) : workouts;
+  return Array.from({ length: program.weeks }, (_, index) =>
+    sumBy(
+      training.filter(({ week }) => week === index + 1),
+      (workout) =>
+        calculateWorkoutTotals(prescribeWorkout({ workout, recoveryWorkout }, 'none', athlete))
+          .durationSec,
+    ),
+  );
 }

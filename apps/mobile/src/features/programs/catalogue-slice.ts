@@ -3,8 +3,8 @@ import {
   listMovementsEndpoint,
   listProgramsEndpoint,
 } from '@muster/core/catalogue/endpoints';
-import { movementSchema } from '@muster/core/catalogue/movement';
-import { programSchema, programSummarySchema } from '@muster/core/catalogue/program';
+import { movementSchema, type Movement } from '@muster/core/catalogue/movement';
+import { programSchema, programSummarySchema, type Program } from '@muster/core/catalogue/program';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { defineSlice } from '../../store/slice-definition';
@@ -32,7 +32,16 @@ const initialState: CatalogueState = { summaries: [], programs: [], movements: [
 const catalogueSlice = createSlice({
   name: 'catalogue',
   initialState,
-  reducers: { catalogueReceived: (_state, { payload }: PayloadAction<CatalogueState>) => payload },
+  reducers: {
+    catalogueReceived: (_state, { payload }: PayloadAction<CatalogueState>) => payload,
+    movementsReceived(state, { payload }: PayloadAction<Movement[]>) {
+      state.movements = payload;
+    },
+    programStored(state, { payload }: PayloadAction<Program>) {
+      const others = state.programs.filter(({ id }) => id !== payload.id);
+      state.programs = [payload, ...others].slice(0, MAX_STORED_PROGRAMS);
+    },
+  },
   selectors: {
     selectProgramSummaries: (state) => state.summaries,
     selectStoredPrograms: (state) => state.programs,
@@ -40,6 +49,7 @@ const catalogueSlice = createSlice({
   },
 });
 
+export const { movementsReceived, programStored } = catalogueSlice.actions;
 export const { selectProgramSummaries, selectStoredPrograms, selectMovements } =
   catalogueSlice.selectors;
 

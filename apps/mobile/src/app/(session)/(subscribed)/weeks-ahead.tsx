@@ -1,0 +1,1 @@
+export { WeeksAheadScreen as default } from '../../../features/train/WeeksAheadScreen';

@@ -1,0 +1,88 @@
+import { programCategorySchema, type ProgramCategory } from '@muster/core/catalogue/program';
+import { useState } from 'react';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '../../components/theme';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { screenContentStyle } from '../../components/ui/Screen';
+import { useServices } from '../../session/context';
+import { useAppSelector } from '../../store/hooks';
+import { CATEGORY_LABELS } from './descriptions';
+import { ProgramCard } from './ProgramCard';
+import { selectRankedPrograms } from './selectors';
+
+/** About one screen of cards. */
+const INITIAL_CARD_COUNT = 4;
+
+const FILTERS = [
+  { category: null, label: 'All' },
+  ...programCategorySchema.options.map((category) => ({
+    category,
+    label: CATEGORY_LABELS[category],
+  })),
+];
+
+interface CategoryFilterProps {
+  value: ProgramCategory | null;
+  onChange: (category: ProgramCategory | null) => void;
+}
+
+function CategoryFilter({ value, onChange }: CategoryFilterProps) {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Category"
+      showsHorizontalScrollIndicator={false}
+      style={styles.filter}
+      contentContainerStyle={styles.filterContent}
+    >
+      {FILTERS.map(({ category, label }) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          isSelected={category === value}
+          onPress={() => onChange(category)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function NoProgramsState() {
+  const { synchronize } = useServices();
+  return (
+    <EmptyState
+      icon="cloud-download-outline"
+      title="No programs here yet"
+      message="Choose another category, or connect once so that the list can download."
+    >
+      <Button label="Try again" onPress={() => void synchronize()} />
+    </EmptyState>
+  );
+}
+
+export function ProgramsSection() {
+  const programs = useAppSelector(selectRankedPrograms);
+  const [category, setCategory] = useState<ProgramCategory | null>(null);
+
+  return (
+    <FlatList
+      data={programs.filter((program) => category === null || program.category === category)}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ProgramCard program={item} isRecommended={item === programs[0]} />}
+      initialNumToRender={INITIAL_CARD_COUNT}
+      windowSize={2}
+      contentContainerStyle={screenContentStyle}
+      ListHeaderComponent={<CategoryFilter value={category} onChange={setCategory} />}
+      ListEmptyComponent={NoProgramsState}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { marginHorizontal: -spacing.lg },
+  filterContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,52 @@
+import { countWeeksNeeded, type Program } from '@muster/core/catalogue/program';
+import { formatCount } from '@muster/core/lib/text';
+import { Chip } from '../../../components/ui/Chip';
+import { Field } from '../../../components/ui/Field';
+import { Notice } from '../../../components/ui/Notice';
+import { Row } from '../../../components/ui/Row';
+import { WEEKDAYS, formatWeekdays } from '../descriptions';
+
+interface WeekdaysFieldProps {
+  program: Program;
+  value: number[];
+  onChange: (weekdays: number[]) => void;
+  errorMessage?: string;
+}
+
+function describeSlowerPlan(program: Program, dayCount: number): string | null {
+  if (dayCount === 0 || dayCount >= program.daysPerWeek) return null;
+  const weekCount = countWeeksNeeded(program, dayCount);
+  return `On ${formatCount(dayCount, 'day')} a week, the whole program takes about ${weekCount} weeks instead of ${program.weeks}.`;
+}
+
+export function WeekdaysField({ program, value, onChange, errorMessage }: WeekdaysFieldProps) {
+  function toggleWeekday(weekday: number) {
+    onChange(
+      value.includes(weekday) ? value.filter((other) => other !== weekday) : [...value, weekday],
+    );
+  }
+
+  return (
+    <>
+      <Field
+        label="Training days"
+        hint={`Choose up to ${program.daysPerWeek}. It is written for ${formatWeekdays(program.suggestedWeekdays)}.`}
+        errorMessage={errorMessage}
+      >
+        <Row role="group" aria-label="Training days" wrap>
+          {WEEKDAYS.map(({ weekday, name, shortName }) => (
+            <Chip
+              key={weekday}
+              role="checkbox"
+              label={shortName}
+              accessibilityLabel={name}
+              isSelected={value.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <Notice tone="info" message={describeSlowerPlan(program, value.length)} />
+    </>
+  );
+}
