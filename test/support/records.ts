@@ -33,3 +33,13 @@ export function createMax(fields = {}) {
     ...fields,
   };
 }
+
+export function createSets(setCount: number) {
+  const movement = { movementId: 'romanian-deadlift', movementName: 'Romanian deadlift' };
+  return Array.from({ length: setCount }, (_, index) => ({
+    ...movement,
+    reps: 3 + (index % 8),
+    loadKg: 60 + index * 2.5,
+    rpe: 7,
+  }));
+}

@@ -3,11 +3,11 @@ import {
   DEFAULT_MAX_BODY_BYTES,
   type Endpoint,
 } from '@muster/core/api/endpoint';
-import { isDatabaseUnavailable } from '@muster/db/errors';
 import { Hono, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { routePath } from 'hono/route';
+import { mapToApiError } from './lib/error-mapping';
 import { ApiError } from './lib/errors';
 import type { Dependencies } from './lib/module';
 import type { Route, RouteEnvironment } from './lib/route';
@@ -33,13 +33,17 @@ function requireAccess(
 }
 
 function limitBodySize({ maxBodyBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint): MiddlewareHandler {
-  return bodyLimit({
-    maxSize: maxBodyBytes,
-    onError() {
-      const limit = `${maxBodyBytes / BYTES_PER_MEGABYTE} MB`;
-      throw new ApiError('payload_too_large', `That is larger than the limit of ${limit}.`);
-    },
-  });
+  function refuseBody(): never {
+    const limit = `${maxBodyBytes / BYTES_PER_MEGABYTE} MB`;
+    throw new ApiError('payload_too_large', `That is larger than the limit of ${limit}.`);
+  }
+  const limitChunkedBody = bodyLimit({ maxSize: maxBodyBytes, onError: refuseBody });
+
+  // Node reads no more than `Content-Length`, so only a chunked body has to be counted as a stream.
+  return async (context, next) => {
+    if (context.req.header('Transfer-Encoding')) return limitChunkedBody(context, next);
+    return Number(context.req.header('Content-Length')) > maxBodyBytes ? refuseBody() : next();
+  };
 }
 
 export function createApp(dependencies: Dependencies, routes: readonly Route[]) {
@@ -62,10 +66,7 @@ export function createApp(dependencies: Dependencies, routes: readonly Route[]) 
   app.onError((err, context) => {
     if (err instanceof ApiError) return err.toResponse();
     dependencies.logger.error({ err, route: routePath(context) }, 'Request failed');
-    const error = isDatabaseUnavailable(err)
-      ? new ApiError('unavailable', 'Muster is briefly unavailable. Try again shortly.')
-      : new ApiError('internal_error', 'Something went wrong on our side. Try again shortly.');
-    return error.toResponse();
+    return mapToApiError(err).toResponse();
   });
   return app;
 }

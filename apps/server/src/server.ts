@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import type { ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 import { serve } from '@hono/node-server';
 import type { DestinationStream } from 'pino';
@@ -73,6 +74,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     dependencies,
     routes,
     async stop() {
+      // `close` ends only idle connections, and a busy client could keep its own open indefinitely.
+      httpServer.prependListener('request', (_request, response: ServerResponse) => {
+        response.setHeader('Connection', 'close');
+      });
       const httpClosed = promisify(httpServer.close.bind(httpServer))();
       for (const module of modules) await module.stop?.();
       await Promise.all([httpClosed, jobRunner.stop()]);
