@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../theme';
 
@@ -6,6 +7,7 @@ export interface InputProps extends Omit<TextInputProps, 'onChange'> {
   label: string;
   onChange: (text: string) => void;
   isInvalid?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function Input({ label, onChange, isInvalid, style, ...props }: InputProps) {

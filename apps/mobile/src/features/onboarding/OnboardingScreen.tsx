@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema, type Profile } from '@muster/core/accounts/user';
-import { rankPrograms } from '@muster/core/catalogue/recommendation';
+import { rankPrograms, suggestWeekdays } from '@muster/core/catalogue/recommendation';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../components/ui/Button';
@@ -50,7 +50,7 @@ export function OnboardingScreen() {
 
   async function finishOnboarding() {
     if (program) {
-      const trainingWeekdays = program.suggestedWeekdays.slice(0, daysPerWeek);
+      const trainingWeekdays = suggestWeekdays(program, daysPerWeek);
       await dispatch(startProgram({ programId: program.id, trainingWeekdays, eventDate: null }));
     }
     // Saved last, because a complete profile is what ends onboarding.
