@@ -1,9 +1,5 @@
 import type { AccountPorts } from '../ports/account';
-import { authorizeWithApple, completeApplePopup } from './apple-authorization';
+import { authorizeWithApple } from './apple-authorization';
 import { deleteSharedFiles, shareFile } from './share-file';
 
-export const accountAdapters: AccountPorts = {
-  appleAuthorizer: { authorize: authorizeWithApple, completePopup: completeApplePopup },
-  shareFile,
-  deleteSharedFiles,
-};
+export const accountAdapters: AccountPorts = { authorizeWithApple, shareFile, deleteSharedFiles };

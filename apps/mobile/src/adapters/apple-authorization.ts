@@ -5,7 +5,6 @@ import {
 } from '@muster/core/accounts/apple-endpoints';
 import { AuthRequest, ResponseType, makeRedirectUri } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 function getRedirectUri(): string {
@@ -34,8 +33,4 @@ export async function authorizeWithApple(
     throw new Error(`Apple authorization failed with error code "${result.error?.code}".`);
   }
   return { identityToken, nonceSecret };
-}
-
-export function completeApplePopup(): boolean {
-  return maybeCompleteAuthSession().type === 'success';
 }

@@ -33,9 +33,7 @@ export function RootLayout() {
             <UnreadableStorageScreen />
           ) : (
             <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-              <Stack.Protected guard={status === 'signedIn'}>
-                <Stack.Screen name="(session)" />
-              </Stack.Protected>
+              <Stack.Screen name="(session)" />
               <Stack.Protected guard={status === 'signedOut'}>
                 <Stack.Screen name="(signed-out)" />
               </Stack.Protected>

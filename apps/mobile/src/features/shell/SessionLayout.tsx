@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Redirect, Stack } from 'expo-router';
 import { Provider } from 'react-redux';
 import { STACK_SCREEN_OPTIONS } from '../../components/navigation';
 import { LoadingState } from '../../components/ui/LoadingState';
@@ -7,7 +7,7 @@ import { ServicesContext, useServices, useSessionState } from '../../session/con
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/types';
 import { selectLastSyncAt, selectServerUser, selectSyncFailure } from '../../sync/status-slice';
-import { selectAccessStatus, selectProfile } from '../account/selectors';
+import { selectHasAccess, selectIsOnboarded } from '../account/selectors';
 import { useNoticeNavigation } from '../account/use-notice-navigation';
 import { StatusBanner } from '../sync/StatusBanner';
 
@@ -17,17 +17,15 @@ function selectHasLocalData(state: RootState): boolean {
   return hasAttemptedSync && selectServerUser(state) !== null;
 }
 
-/** Routes in `(session)` that are not named here stay open to a lapsed subscriber. */
+/** Routes outside `(subscribed)` stay open to a lapsed subscriber. */
 function SessionStack() {
-  const hasAccess = useAppSelector(selectAccessStatus) === 'active';
-  const isOnboarded = useAppSelector((state) => selectProfile(state) !== null);
+  const hasAccess = useAppSelector(selectHasAccess);
+  const isOnboarded = useAppSelector(selectIsOnboarded);
   useNoticeNavigation();
 
   return (
     <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Protected guard={hasAccess && isOnboarded}>
-        <Stack.Screen name="(subscribed)" />
-      </Stack.Protected>
+      <Stack.Screen name="(subscribed)" />
       <Stack.Protected guard={hasAccess && !isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
@@ -56,7 +54,7 @@ function LocalDataGate() {
 
 export function SessionLayout() {
   const state = useSessionState();
-  if (state.status !== 'signedIn') return null;
+  if (state.status !== 'signedIn') return <Redirect href="/sign-in" />;
   const { store, services } = state.session;
 
   return (

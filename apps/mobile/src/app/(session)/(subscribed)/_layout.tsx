@@ -1,3 +1,3 @@
-export { StackLayout as default } from '../../../features/shell/StackLayout';
+export { SubscribedLayout as default } from '../../../features/shell/SubscribedLayout';
 
 export const unstable_settings = { anchor: '(tabs)' };

@@ -8,7 +8,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
 import { AccountDataSection } from '../data/AccountDataSection';
-import { selectAccessStatus, selectProfile } from '../selectors';
+import { selectHasAccess, selectProfile } from '../selectors';
 import { SheetRow } from '../SheetRow';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { NotificationsSheet } from './NotificationsSheet';
@@ -39,7 +39,7 @@ function EmailRow() {
 export function ProfileScreen() {
   const user = useAppSelector(selectUser);
   const profile = useAppSelector(selectProfile);
-  const hasAccess = useAppSelector(selectAccessStatus) === 'active';
+  const hasAccess = useAppSelector(selectHasAccess);
 
   return (
     <Screen eyebrow={ROLE_LABELS[user.role]} title="Profile" onBack={goBack}>

@@ -41,7 +41,7 @@ export function AppleSignInButton() {
   const { signIn } = useSessionManager();
   const isConfigured = useIsAppleConfigured();
   const authorize = useAsyncAction(async () => {
-    const body = await ports.appleAuthorizer.authorize(ports.apiUrl + appleAuthorizeEndpoint.path);
+    const body = await ports.authorizeWithApple(ports.apiUrl + appleAuthorizeEndpoint.path);
     if (body) await signIn(await sendRequest(ports, appleSignInEndpoint, { body }));
   });
   if (!isConfigured) return null;

@@ -1,0 +1,69 @@
+import { setPaidUntil } from '@muster/server/accounts/subscriptions';
+import dayjs from 'dayjs';
+import { endSubscription } from '../../support/accounts';
+import { createAthlete, seedTraining } from '../../support/athlete';
+import { getButton, openApp, setAirplaneMode } from '../../support/browser';
+import { expect, test } from '../../support/browser-test';
+import { getHeading } from './locators';
+
+test.describe('a lapsed subscriber', () => {
+  test.beforeEach(({ server, athlete }) => endSubscription(server, athlete));
+
+  test('who pays again keeps their profile and program', async ({ page, server, athlete }) => {
+    await seedTraining(server, athlete);
+    await openApp(page, server, athlete);
+
+    await page.getByRole('radio', { name: 'Monthly' }).click();
+    await getButton(page, 'Subscribe').click();
+
+    await expect(page.getByTestId('workout-card')).toContainText('Back squat');
+  });
+
+  test("finds an administrator's grant with Restore", async ({ page, server, athlete }) => {
+    await openApp(page, server, athlete);
+    await getButton(page, 'Restore').click();
+    await expect(page.getByRole('alert')).toContainText('No active subscription');
+
+    await setPaidUntil(server.db, [athlete.email], new Date('2099-01-01'));
+    await getButton(page, 'Restore').click();
+
+    await expect(getHeading(page, 'Today')).toBeVisible();
+  });
+
+  test('who follows a link to a gated screen gets the paywall', async ({
+    page,
+    server,
+    athlete,
+  }) => {
+    await openApp(page, server, athlete, '/readiness');
+
+    await expect(getHeading(page, 'Subscription ended')).toBeVisible();
+  });
+
+  test('can sign out from the paywall', async ({ page, server, athlete }) => {
+    await openApp(page, server, athlete);
+
+    await getButton(page, 'Sign out').click();
+    await getButton(page.getByRole('dialog'), 'Sign out').click();
+
+    await expect(getButton(page, 'Sign in')).toBeVisible();
+  });
+});
+
+test('past the offline grace, the app locks until it has connected once', async ({
+  page,
+  server,
+}) => {
+  const athlete = await createAthlete(server, { paidUntil: dayjs().add(1, 'day').toDate() });
+  await seedTraining(server, athlete);
+  await openApp(page, server, athlete);
+  await expect(page.getByTestId('workout-card')).toBeVisible();
+  await setAirplaneMode(page, true);
+
+  await page.clock.setSystemTime(dayjs().add(40, 'day').toDate());
+  await page.reload();
+  await expect(getHeading(page, 'Time to check in')).toBeVisible();
+
+  await setAirplaneMode(page, false);
+  await expect(getHeading(page, 'Today')).toBeVisible();
+});
