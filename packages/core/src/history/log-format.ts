@@ -73,11 +73,15 @@ export function formatCompactSet(set: SetValues, units: UnitSystem): string {
 }
 
 /** "102.5 kg × 5 · RPE 7" or "4 km · 42:00 · 10:30 /km · 12 kg pack". */
-export function formatSet(set: SetValues & { isEndurance?: boolean | null }, units: UnitSystem) {
+export function formatSet(
+  set: SetValues & { isEndurance?: boolean | null },
+  units: UnitSystem,
+  emptyText = 'no figures',
+) {
   const figures = set.isEndurance
     ? formatEnduranceSet(set, units)
     : formatLoadAndAmount(set, units, ` ${WEIGHT_UNITS[units].symbol}`);
-  return joinDetails(figures, set.rpe ? `RPE ${set.rpe}` : undefined) || 'Done';
+  return joinDetails(figures, set.rpe ? `RPE ${set.rpe}` : undefined) || emptyText;
 }
 
 /** "AMRAP 10:00 · 7 rounds". */

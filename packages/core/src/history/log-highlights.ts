@@ -1,26 +1,58 @@
-import { sumBy } from '../lib/math';
-import type { LoggedSet } from '../training/log';
+import type { Benchmark } from '../training/benchmark';
 import type { LogSummary } from '../training/log-record';
+import { formatClock, formatDistance, formatElevation } from '../units/format';
+import type { UnitSystem } from '../units/units';
 
-const RECORD_FIELDS = ['distanceM', 'gainM'] as const;
+const TOTALS = [
+  { field: 'distanceM', name: 'Longest distance', format: formatDistance },
+  { field: 'gainM', name: 'Biggest climb', format: formatElevation },
+] as const;
 
-export interface TotalRecord {
-  field: (typeof RECORD_FIELDS)[number];
-  value: number;
-  previousBest: number;
+interface LogHighlight {
+  title: string;
+  detail: string;
+  isRecord: boolean;
 }
 
-/** The totals of `log` that beat those of every other log. A first value beats nothing. */
-export function listTotalRecords(log: LogSummary, logs: readonly LogSummary[]): TotalRecord[] {
+interface TrainingRecords {
+  logs: readonly LogSummary[];
+  benchmarks: readonly Benchmark[];
+  units: UnitSystem;
+}
+
+/** A first value beats nothing, so it is not a record. */
+function listTotalRecords(log: LogSummary, { logs, units }: TrainingRecords): LogHighlight[] {
   const otherLogs = logs.filter(({ id }) => id !== log.id);
-  return RECORD_FIELDS.map((field) => ({
-    field,
-    value: log[field],
-    previousBest: Math.max(0, ...otherLogs.map((other) => other[field])),
-  })).filter(({ value, previousBest }) => previousBest > 0 && value > previousBest);
+  return TOTALS.flatMap(({ field, name, format }) => {
+    const previousBest = Math.max(0, ...otherLogs.map((other) => other[field]));
+    const [total, previousTotal] = [format(log[field], units), format(previousBest, units)];
+    if (previousBest === 0 || log[field] < previousBest || total === previousTotal) return [];
+    const detail = `Your best of the past year was ${previousTotal}.`;
+    return { title: `${name}: ${total}`, detail, isRecord: true };
+  });
 }
 
-/** Load times reps, over all sets. */
-export function calculateVolumeKg(sets: readonly LoggedSet[]): number {
-  return sumBy(sets, ({ loadKg, reps }) => (loadKg ?? 0) * (reps ?? 0));
+function describeBenchmark(benchmark: Benchmark, earlier: readonly Benchmark[]): LogHighlight {
+  const title = `${benchmark.name}: ${formatClock(benchmark.valueSec)}`;
+  if (earlier.length === 0) {
+    return { title, detail: 'Your first benchmark for this test.', isRecord: false };
+  }
+  const bestSec = Math.min(...earlier.map(({ valueSec }) => valueSec));
+  const isRecord = benchmark.valueSec < bestSec;
+  const detail = isRecord
+    ? `${formatClock(bestSec - benchmark.valueSec)} faster than your best benchmark.`
+    : `Your best benchmark is ${formatClock(bestSec)}.`;
+  return { title, detail, isRecord };
+}
+
+/** The benchmark that `log` produced, and the totals in which it beats every other log. */
+export function listLogHighlights(log: LogSummary, records: TrainingRecords): LogHighlight[] {
+  const benchmark = records.benchmarks.find(({ id }) => id === log.id);
+  const earlier = records.benchmarks.filter(
+    ({ id, name }) => name === benchmark?.name && id !== log.id,
+  );
+  return [
+    ...(benchmark ? [describeBenchmark(benchmark, earlier)] : []),
+    ...listTotalRecords(log, records),
+  ];
 }

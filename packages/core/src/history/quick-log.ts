@@ -9,10 +9,10 @@ import {
 import { LOG_KIND_LABELS } from './log-format';
 
 export const quickLogSchema = logContentSchema
-  .pick({ date: true, durationMin: true, sessionRpe: true, notes: true })
+  .pick({ date: true, durationMin: true, sessionRpe: true })
   .extend({
     kind: logKindSchema,
-    outing: setValuesSchema.pick({ distanceM: true, gainM: true, packKg: true }),
+    outing: setValuesSchema.pick({ distanceM: true, gainM: true, packKg: true, averageHr: true }),
   });
 export type QuickLog = z.infer<typeof quickLogSchema>;
 

@@ -1,10 +1,10 @@
-import type { LoggedSet } from '../training/log';
+import type { LoggedSet, SetField } from '../training/log';
 
-export interface SetGroup<Item = LoggedSet> {
+export interface SetGroup {
   movementName: string;
   /** The index of the group's first set in the log. */
   startIndex: number;
-  sets: [Item, ...Item[]];
+  sets: [LoggedSet, ...LoggedSet[]];
 }
 
 /** A log written through the API may lack `movementName`. "back-squat" then reads "Back squat". */
@@ -14,10 +14,8 @@ export function getMovementName({ movementName, movementId }: LoggedSet): string
 }
 
 /** Groups consecutive sets of one movement. A warm-up is kept apart from the working sets. */
-export function groupConsecutiveSets<Item extends LoggedSet>(
-  sets: readonly Item[],
-): SetGroup<Item>[] {
-  const groups: SetGroup<Item>[] = [];
+export function groupConsecutiveSets(sets: readonly LoggedSet[]): SetGroup[] {
+  const groups: SetGroup[] = [];
   for (const [index, set] of sets.entries()) {
     const group = groups.at(-1);
     const isSameGroup =
@@ -27,4 +25,12 @@ export function groupConsecutiveSets<Item extends LoggedSet>(
     else groups.push({ movementName: getMovementName(set), startIndex: index, sets: [set] });
   }
   return groups;
+}
+
+/** The fields to edit in a group of lifts: load, whichever amounts its sets have, and RPE. */
+export function listGroupFields(sets: readonly LoggedSet[]): SetField[] {
+  const amountFields = (['reps', 'distanceM', 'durationSec'] as const).filter((field) =>
+    sets.some((set) => set[field] !== undefined),
+  );
+  return ['loadKg', ...(amountFields.length > 0 ? amountFields : (['reps'] as const)), 'rpe'];
 }

@@ -1,5 +1,6 @@
 import type { Movement, MovementKind } from '../catalogue/movement';
 import type { Step } from '../catalogue/workout';
+import { sortBy } from '../lib/arrays';
 import type { Exercise, WorkoutDraft } from '../training/draft';
 import { prescribeStep, type AthleteContext, type PrescribedStep } from '../training/prescription';
 import { createExercise } from './create-draft';
@@ -18,7 +19,7 @@ const ADDED_ZONE = 2;
 
 type MovementChoice = Pick<Movement, 'id' | 'kind' | 'isMaxTracked'>;
 
-export function isEnduranceKind(kind: MovementKind): boolean {
+function isEnduranceKind(kind: MovementKind): boolean {
   return ENDURANCE_KINDS.includes(kind);
 }
 
@@ -46,6 +47,15 @@ export function activateNextExercise(draft: WorkoutDraft, exerciseId: number): W
 export function skipExercise(draft: WorkoutDraft, exerciseId: number): WorkoutDraft {
   const updated = updateExercise(draft, exerciseId, () => ({ isSkipped: true }));
   return activateNextExercise(updated, exerciseId);
+}
+
+/** The movements that can take the place of `step`, those of the same kind first. */
+export function listReplacements(step: PrescribedStep, movements: readonly Movement[]): Movement[] {
+  const candidates = movements.filter(
+    ({ id, kind }) =>
+      id !== step.movementId && isEnduranceKind(kind) === isEnduranceKind(step.movementKind),
+  );
+  return sortBy(candidates, ({ kind }) => (kind === step.movementKind ? 0 : 1));
 }
 
 /** Keeps the volume. A load or pace belongs to the old movement, so it is resolved again. */

@@ -67,3 +67,15 @@ export function findNextExercise(draft: WorkoutDraft, exerciseId: number): Exerc
   const laterExercises = draft.exercises.slice(draft.exercises.indexOf(exercise) + 1);
   return [...candidates, ...laterExercises].find(hasPendingSets);
 }
+
+/** The active exercise shows its sets, and so do its partners in a superset. */
+export function isExerciseExpanded(draft: WorkoutDraft, exercise: Exercise): boolean {
+  if (exercise.id === draft.activeExerciseId) return true;
+  const isInActiveBlock =
+    findExercise(draft, draft.activeExerciseId)?.blockIndex === exercise.blockIndex;
+  return (
+    isInActiveBlock &&
+    !exercise.isSkipped &&
+    getExerciseBlock(draft, exercise).format === 'superset'
+  );
+}

@@ -59,19 +59,8 @@ export function completePendingSets(
   });
 }
 
-/**
- * Stores a typed value, or null if it is invalid. A load also carries forward to the later pending
- * sets whose load was not typed.
- */
-export function editSet(
-  draft: WorkoutDraft,
-  key: SetKey,
-  field: SetField,
-  typedValue: number | null,
-): WorkoutDraft {
-  const value = sanitizeSetValue(field, typedValue);
+function storeValue(draft: WorkoutDraft, key: SetKey, field: SetField, value: number | null) {
   const carriesForward = field === 'loadKg' && value !== null;
-
   return updateSets(draft, key.exerciseId, (set, setIndex) => {
     const values = { ...set.values, [field]: value };
     if (setIndex === key.setIndex) {
@@ -82,17 +71,23 @@ export function editSet(
   });
 }
 
-/** As `editSet`. A result, unlike a pack weight, is known only afterwards, so it completes the set. */
-export function editGuidedSet(
+/**
+ * Stores a typed value, or null if it is invalid. A load carries forward to the later pending sets
+ * whose load was not typed. A guided step's result is known only afterwards, so typing one
+ * completes the set and a later Finish cannot drop it.
+ */
+export function editSet(
   draft: WorkoutDraft,
-  exerciseId: number,
-  field: SetField,
-  typedValue: number | null,
+  key: SetKey,
+  edit: { field: SetField; value: number | null },
   nowMs: number,
 ): WorkoutDraft {
-  const updated = editSet(draft, { exerciseId, setIndex: 0 }, field, typedValue);
-  const isResult = field !== 'packKg' && Boolean(sanitizeSetValue(field, typedValue));
-  return isResult ? completePendingSets(updated, exerciseId, 1, nowMs) : updated;
+  const value = sanitizeSetValue(edit.field, edit.value);
+  const updated = storeValue(draft, key, edit.field, value);
+  const isResult = edit.field !== 'packKg' && value !== null;
+  return isResult && findExercise(draft, key.exerciseId)?.isGuided
+    ? completePendingSets(updated, key.exerciseId, 1, nowMs)
+    : updated;
 }
 
 /** Appends pending copies of the last set, as far as the log has room. */

@@ -3,7 +3,7 @@ import type { Exercise, Timer, WorkoutDraft } from '../training/draft';
 import { MAX_ROUND_COUNT } from '../training/log';
 import { startClock, type Clock, type Period } from './clock';
 import { LEAD_IN_PERIOD, buildSettingsPeriods, type ClockSettings } from './clock-settings';
-import { findExercise, getBlock, hasPendingSets } from './draft-queries';
+import { findExercise, getBlock, getExerciseBlock, hasPendingSets } from './draft-queries';
 import { buildBlockPeriods, buildIntervalPeriods } from './exercise-periods';
 import { stopTimer } from './stop-timer';
 
@@ -86,4 +86,27 @@ export function setTimerExpanded(draft: WorkoutDraft, isExpanded: boolean): Work
 
 export function isExerciseTimed({ timer }: WorkoutDraft, exerciseId: number): boolean {
   return timer?.clock.periods.some((period) => period.exerciseId === exerciseId) ?? false;
+}
+
+/**
+ * What the clock's screen shows at `periodIndex`: the `current` exercise, the `main` guided one
+ * whose result can be typed, and the `listed` ones that are not guided.
+ */
+export function findTimedExercises(draft: WorkoutDraft, timer: Timer, periodIndex: number) {
+  const currentPeriod = timer.clock.periods
+    .slice(periodIndex)
+    .find(({ kind, exerciseId }) => kind === 'work' && exerciseId !== undefined);
+  const current = findExercise(draft, currentPeriod?.exerciseId);
+  const timedExercises = draft.exercises.filter(
+    ({ id, blockIndex, isSkipped }) =>
+      !isSkipped && (blockIndex === timer.blockIndex || isExerciseTimed(draft, id)),
+  );
+  const mainExercises = timedExercises.filter(
+    (exercise) => exercise.isGuided && getExerciseBlock(draft, exercise).role === 'main',
+  );
+  return {
+    current,
+    main: mainExercises.find((exercise) => exercise === current) ?? mainExercises[0],
+    listed: timedExercises.filter(({ isGuided }) => !isGuided),
+  };
 }

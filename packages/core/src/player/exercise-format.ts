@@ -1,15 +1,34 @@
+import { formatSet } from '../history/log-format';
 import { groupBy } from '../lib/arrays';
 import { roundHalfUp } from '../lib/math';
-import { joinDetails } from '../lib/text';
+import { formatCount, joinDetails } from '../lib/text';
 import type { Exercise, WorkoutDraft } from '../training/draft';
-import type { PrescribedStep } from '../training/prescription';
+import type { PrescribedBlock, PrescribedStep } from '../training/prescription';
 import { REDUCED_LOAD_FACTOR } from '../training/reduction';
 import { formatStep, formatStepLoad, formatStepVolume } from '../training/step-format';
 import { formatClock, formatWeight } from '../units/format';
 import type { UnitSystem } from '../units/units';
-import { getExerciseBlock } from './draft-queries';
+import type { ClockType } from './clock';
+import { countCompletedSets, getExerciseBlock, isSetCompleted } from './draft-queries';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
+const CLOCK_INSTRUCTIONS: Partial<Record<ClockType, string>> = {
+  stopwatch: 'For time.',
+  countdown: 'Get through it before the time runs out.',
+  emom: 'One set at the top of each minute. Rest for what is left of it.',
+  amrap: 'As many rounds as you can in the time.',
+};
+
+const FORMAT_INSTRUCTIONS: Partial<Record<PrescribedBlock['format'], string>> = {
+  superset: 'Superset: change movement after every set.',
+  circuit: 'Circuit: one set of each, then go round again.',
+};
+
+/** How to work through the block. Undefined for straight sets without a clock. */
+export function describeBlock({ clock, format }: PrescribedBlock): string | undefined {
+  return (clock && CLOCK_INSTRUCTIONS[clock.type]) ?? FORMAT_INSTRUCTIONS[format];
+}
 
 /** "A", or "B1" and "B2" in a superset or circuit. Empty outside the main blocks. */
 export function getExerciseLetter(draft: WorkoutDraft, exerciseId: number): string {
@@ -39,9 +58,18 @@ function getCurrentStep({ step, sets, isGuided }: Exercise): PrescribedStep {
   return isGuided || step.kind === 'steady' ? step : { ...step, sets: sets.length };
 }
 
-/** "4×6 · 80 kg" or "4.8 km · 18 kg pack". */
+/** The plan, as in "4×6 · 80 kg", until a set is logged. From then on, what was done. */
 export function formatExerciseSummary(exercise: Exercise, units: UnitSystem): string {
+  const { sets, isGuided, isSkipped } = exercise;
   const step = getCurrentStep(exercise);
+  const lastSet = sets.findLast(isSetCompleted);
+  if (lastSet) {
+    return joinDetails(
+      !isGuided && `${countCompletedSets(exercise)} of ${formatCount(sets.length, 'set')}`,
+      formatSet({ ...lastSet.values, isEndurance: step.kind !== 'sets' }, units),
+    );
+  }
+  if (isSkipped) return 'Skipped';
   const hasPack = step.kind !== 'sets' && step.packKg !== undefined;
   return `${formatStep(step, units)}${hasPack ? ' pack' : ''}`;
 }

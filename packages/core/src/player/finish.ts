@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildLogBenchmark } from '../history/log-benchmark';
 import { clamp, roundHalfUp, sumBy } from '../lib/math';
 import type { DraftSet, Exercise, WorkoutDraft } from '../training/draft';
 import {
@@ -10,7 +11,12 @@ import {
 } from '../training/log';
 import type { Prescription } from '../training/prescription';
 import { calculateWorkoutTotals } from '../training/totals';
-import { getExerciseBlock, isSetCompleted } from './draft-queries';
+import {
+  countCompletedSets,
+  countPendingSets,
+  getExerciseBlock,
+  isSetCompleted,
+} from './draft-queries';
 import { stopTimer } from './stop-timer';
 
 /** A duration is queried above this many minutes and above twice the plan's estimate. */
@@ -25,15 +31,23 @@ export type FinishForm = z.infer<typeof finishFormSchema>;
  * The time from Start to the last set, so that a forgotten Finish adds nothing. It is at least the
  * sets' own time, for an outing that is typed in afterwards.
  */
-export function suggestDurationMin(draft: WorkoutDraft, nowMs: number): number {
+function suggestDurationMin(draft: WorkoutDraft): number {
   const startMs = Date.parse(draft.snapshot.startedAt);
-  const completedSets = stopTimer(draft, nowMs)
-    .exercises.flatMap(({ sets }) => sets)
-    .filter(isSetCompleted);
+  const completedSets = draft.exercises.flatMap(({ sets }) => sets).filter(isSetCompleted);
   const lastSetMs = Math.max(startMs, ...completedSets.map((set) => set.completedAtMs ?? startMs));
   const loggedSec = sumBy(completedSets, ({ values }) => values.durationSec ?? 0);
   const durationSec = Math.max((lastSetMs - startMs) / 1000, loggedSec);
   return clamp(roundHalfUp(durationSec / 60), 1, MAX_DURATION_MIN);
+}
+
+/** What a Finish at `nowMs` would log, with an open clock's measurements counted. */
+export function previewFinish(draft: WorkoutDraft, nowMs: number) {
+  const stopped = stopTimer(draft, nowMs);
+  return {
+    durationMin: suggestDurationMin(stopped),
+    completedSetCount: sumBy(stopped.exercises, countCompletedSets),
+    pendingSetCount: sumBy(stopped.exercises, countPendingSets),
+  };
 }
 
 /** Such a duration is confirmed, never capped: long rucks are real. */
@@ -82,4 +96,15 @@ export function buildLogContent(draft: WorkoutDraft, form: FinishForm, nowMs: nu
     sets: sets.slice(0, MAX_SETS_PER_LOG),
     clockResults: stopped.clockResults,
   };
+}
+
+/** True for a test that names a benchmark but, finished now, would not produce one. */
+export function isTestResultMissing(
+  draft: WorkoutDraft,
+  includesPendingSets: boolean,
+  nowMs: number,
+): boolean {
+  if (!draft.snapshot.prescription.benchmarkName) return false;
+  const form = { durationMin: MAX_DURATION_MIN, sessionRpe: 1, includesPendingSets };
+  return buildLogBenchmark(draft.logId, buildLogContent(draft, form, nowMs)) === null;
 }

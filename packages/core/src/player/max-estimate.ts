@@ -1,9 +1,11 @@
 import { sortBy } from '../lib/arrays';
 import type { LocalDate } from '../lib/dates';
 import { roundHalfUp } from '../lib/math';
+import type { WorkoutDraft } from '../training/draft';
 import type { SetValues } from '../training/log';
 import { maxSchema, type Max } from '../training/max';
 import { WEIGHT_UNITS, convertToDisplay, convertToStored, type UnitSystem } from '../units/units';
+import { findExercise, isSetCompleted } from './draft-queries';
 
 const MAX_EPLEY_REPS = 10;
 const EPLEY_DIVISOR = 30;
@@ -27,6 +29,20 @@ function estimateMax({ loadKg, reps }: SetValues, units: UnitSystem): MaxEstimat
 export function findBestEstimate(sets: readonly SetValues[], units: UnitSystem) {
   const estimates = sets.flatMap((set) => estimateMax(set, units) ?? []);
   return sortBy(estimates, ({ valueKg }) => valueKg).at(-1);
+}
+
+/** A movement that appears twice in a workout is offered once, under the last of its started exercises. */
+export function findExerciseEstimate(draft: WorkoutDraft, exerciseId: number, units: UnitSystem) {
+  const movementId = findExercise(draft, exerciseId)?.step.movementId;
+  const startedExercises = draft.exercises.filter(
+    ({ step, sets }) => step.movementId === movementId && sets.some(isSetCompleted),
+  );
+  if (startedExercises.at(-1)?.id !== exerciseId) return undefined;
+  const completedSets = startedExercises.flatMap(({ sets }) => sets.filter(isSetCompleted));
+  return findBestEstimate(
+    completedSets.map(({ values }) => values),
+    units,
+  );
 }
 
 /** True when the estimate beats every one of `maxes`, other than its own saved copy. */

@@ -1,3 +1,73 @@
+import { formatDate } from '@muster/core/lib/dates';
+import { useState } from 'react';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Column';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { LoadingState } from '../../components/ui/LoadingState';
+import { screenContentStyle } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import type { LocalLog } from '../../sync/selectors';
+import { LogRow } from './LogRow';
+import { QuickLogSheet } from './QuickLogSheet';
+import { useHistory } from './use-history';
+
+const INITIAL_ROW_COUNT = 7;
+/** In screens of rows that stay mounted. */
+const WINDOW_SIZE = 5;
+
+function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
+  const month = formatDate(log.date, 'MMMM YYYY');
+  const isFirstOfMonth = !previousDate || formatDate(previousDate, 'MMMM YYYY') !== month;
+  return (
+    <Column gap="sm">
+      {isFirstOfMonth ? (
+        <Text role="heading" variant="label" color="muted">
+          {month}
+        </Text>
+      ) : null}
+      <Card>
+        <LogRow log={log} />
+      </Card>
+    </Column>
+  );
+}
+
 export function HistorySection() {
-  return null;
+  const { logs, hasMore, errorMessage, loadMore } = useHistory();
+  const [isLogging, setIsLogging] = useState(false);
+
+  function renderItem({ item, index }: ListRenderItemInfo<LocalLog>) {
+    return <HistoryItem log={item} previousDate={logs[index - 1]?.date} />;
+  }
+
+  return (
+    <>
+      <FlatList
+        data={logs}
+        renderItem={renderItem}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
+        contentContainerStyle={screenContentStyle}
+        onEndReached={errorMessage ? undefined : loadMore}
+        ListHeaderComponent={
+          <Button icon="add" label="Quick log" onPress={() => setIsLogging(true)} />
+        }
+        ListFooterComponent={
+          hasMore ? <LoadingState errorMessage={errorMessage} onRetry={loadMore} /> : null
+        }
+        ListEmptyComponent={
+          hasMore ? null : (
+            <EmptyState
+              icon="time-outline"
+              title="No workouts yet"
+              message="Finished workouts appear here. Use Quick log for unit training, duty or a past day."
+            />
+          )
+        }
+      />
+      {isLogging ? <QuickLogSheet onClose={() => setIsLogging(false)} /> : null}
+    </>
+  );
 }

@@ -1,0 +1,42 @@
+import { buildLogBenchmark } from '@muster/core/history/log-benchmark';
+import type { Benchmark } from '@muster/core/training/benchmark';
+import type { LogContent } from '@muster/core/training/log';
+import type { LogSummary } from '@muster/core/training/log-record';
+import { shallowEqual } from 'react-redux';
+import type { AppThunk } from '../../store/types';
+import { deleteLog, deleteRecords, saveLog, saveRecords, type SaveThunk } from '../../sync/writes';
+import { removeOlderLog } from './history-api';
+import { selectLogBenchmark } from './selectors';
+
+/** The log's write follows and flushes the same storage key, so its result covers this one. */
+function queueBenchmark(benchmark: Benchmark): AppThunk {
+  return (dispatch, getState) => {
+    if (shallowEqual(benchmark, selectLogBenchmark(getState(), benchmark.id))) return;
+    void dispatch(saveRecords('benchmarks', [benchmark]));
+  };
+}
+
+/**
+ * Saves a log and, for a test, its benchmark. The benchmark is queued first: after a kill between
+ * the two, the draft is still open and a second Finish writes the same ids.
+ */
+export function saveLogWithBenchmark(
+  logId: string,
+  content: LogContent,
+  replaces: readonly string[] = [],
+): SaveThunk {
+  return (dispatch) => {
+    const benchmark = buildLogBenchmark(logId, content);
+    if (benchmark) dispatch(queueBenchmark(benchmark));
+    return dispatch(saveLog(logId, content, replaces));
+  };
+}
+
+export function deleteLogWithBenchmark(log: LogSummary): SaveThunk {
+  return (dispatch, getState) => {
+    if (selectLogBenchmark(getState(), log.id))
+      void dispatch(deleteRecords('benchmarks', [log.id]));
+    dispatch(removeOlderLog(log.id));
+    return dispatch(deleteLog(log));
+  };
+}

@@ -1,0 +1,30 @@
+import { findExerciseEstimate } from '@muster/core/player/max-estimate';
+import type { Exercise } from '@muster/core/training/draft';
+import { shallowEqual } from 'react-redux';
+import { useAppSelector } from '../../../store/hooks';
+import type { RootState } from '../../../store/types';
+import { selectUnits } from '../../../sync/selectors';
+import { selectMovementsById } from '../../programs/selectors';
+import { MaxOffer } from '../MaxOffer';
+import { selectOpenDraft } from '../selectors';
+
+function selectEstimate(state: RootState, { id, step }: Exercise) {
+  if (!selectMovementsById(state).get(step.movementId)?.isMaxTracked) return undefined;
+  return findExerciseEstimate(selectOpenDraft(state), id, selectUnits(state));
+}
+
+export function ExerciseMaxOffer({ exercise }: { exercise: Exercise }) {
+  const date = useAppSelector((state) => selectOpenDraft(state).snapshot.date);
+  const estimate = useAppSelector((state) => selectEstimate(state, exercise), shallowEqual);
+  if (!estimate) return null;
+
+  const { movementId, movementName } = exercise.step;
+  return (
+    <MaxOffer
+      movementId={movementId}
+      movementName={movementName}
+      estimate={estimate}
+      workoutDate={date}
+    />
+  );
+}
