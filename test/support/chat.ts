@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { messages, rooms } from '@muster/db/schema/chat';
 import { startDevServer } from '@muster/dev/server/dev-server';
 import { sendMessage } from '@muster/server/chat/send-message';
 import { createTeam } from '@muster/server/chat/teams';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { WebSocket } from 'ws';
 import { createAthlete, type Athlete } from './athlete';
@@ -24,15 +23,12 @@ export async function createTestTeam(server: TestServer, members: Athlete[], nam
       sendMessage(server.db, sender.id, { id: randomUUID(), roomId, text, ...fields }),
     /** Stores "Message <position>" from the coach `count` times, without notifying any socket. */
     async insertHistory(count: number) {
-      const [{ revision }] = await server.db
-        .update(rooms)
-        .set({ revision: sql`revision + ${count}` })
-        .where(eq(rooms.id, roomId))
-        .returning();
       await server.db.execute(sql`
-        insert into ${messages} (id, room_id, position, revision, sender_id, text)
-        select gen_random_uuid(), ${roomId}, n, n, ${coach.id}, 'Message ' || n
-        from generate_series(${revision - count + 1}::int, ${revision}::int) n`);
+        with room as (
+          update rooms set revision = revision + ${count} where id = ${roomId} returning *)
+        insert into messages (id, room_id, position, revision, sender_id, text)
+        select gen_random_uuid(), room.id, n, n, ${coach.id}, 'Message ' || n
+        from room, generate_series(room.revision - ${count} + 1, room.revision) n`);
     },
   };
 }

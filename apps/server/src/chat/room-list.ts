@@ -3,7 +3,7 @@ import { MAX_UNREAD_COUNT, type Room } from '@muster/core/chat/room';
 import type { Executor } from '@muster/db/client';
 import { messages, roomMembers, rooms } from '@muster/db/schema/chat';
 import { users } from '@muster/db/schema/users';
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { matchMember } from './membership';
 import { listMessages } from './message-queries';
 import { personColumns } from './people';
@@ -44,7 +44,8 @@ export async function listRooms(executor: Executor, actor: Actor): Promise<Room[
     .orderBy(rooms.name, rooms.id);
 
   const lastMessageIds = selections.flatMap(({ lastMessageId }) => lastMessageId ?? []);
-  const lastMessages = await listMessages(executor, inArray(messages.id, lastMessageIds));
+  const isLastMessage = and(inArray(messages.id, lastMessageIds), not(messages.deleted));
+  const lastMessages = await listMessages(executor, isLastMessage);
   const lastMessagesByRoomId = new Map(lastMessages.map((message) => [message.roomId, message]));
 
   return selections.map(({ room, membership, peer, ...selection }) => ({

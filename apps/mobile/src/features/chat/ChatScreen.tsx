@@ -1,5 +1,0 @@
-import { Screen } from '../../components/ui/Screen';
-
-export function ChatScreen() {
-  return <Screen title="Chat">{null}</Screen>;
-}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import { FlatList } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Column } from '../../../components/ui/Column';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Row } from '../../../components/ui/Row';
+import { Screen, screenContentStyle } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { useAppSelector } from '../../../store/hooks';
+import { ConnectionBanner } from '../ConnectionBanner';
+import { selectDirectRooms, selectTeamRooms } from '../selectors';
+import { selectRooms } from '../state/rooms-slice';
+import { RoomRow } from './RoomRow';
+import { RoomsLoadingState } from './RoomsLoadingState';
+import { TeamsSection } from './TeamsSection';
+
+function openNewMessage() {
+  router.push('/chat/new');
+}
+
+function RoomList() {
+  const teams = useAppSelector(selectTeamRooms);
+  const directRooms = useAppSelector(selectDirectRooms);
+  const hasDirectSection = teams.length > 0 || directRooms.length > 0;
+
+  return (
+    <FlatList
+      data={directRooms}
+      renderItem={({ item }) => <RoomRow room={item} />}
+      contentContainerStyle={screenContentStyle}
+      windowSize={5}
+      ListHeaderComponent={
+        <Column gap="xl">
+          <TeamsSection teams={teams} />
+          {hasDirectSection ? (
+            <Text role="heading" variant="label" color="muted">
+              Direct messages
+            </Text>
+          ) : null}
+        </Column>
+      }
+      ListEmptyComponent={
+        hasDirectSection ? (
+          <Card>
+            <Text color="muted">Ask your coach or a teammate something in private.</Text>
+            <Button label="Write a message" icon="create-outline" onPress={openNewMessage} />
+          </Card>
+        ) : null
+      }
+    />
+  );
+}
+
+export function ChatScreen() {
+  const roomCount = useAppSelector((state) => selectRooms(state)?.length);
+  const header = { eyebrow: 'Coaches and teammates', title: 'Chat' };
+
+  if (roomCount === undefined) {
+    return (
+      <Screen {...header}>
+        <RoomsLoadingState />
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <Row>
+      <IconButton
+        isRaised
+        icon="search"
+        label="Search messages"
+        size={20}
+        onPress={() => router.push('/chat/search')}
+      />
+      <IconButton
+        isRaised
+        icon="create-outline"
+        label="New message"
+        size={20}
+        onPress={openNewMessage}
+      />
+    </Row>
+  );
+  return (
+    <Screen {...header} isScrollable={false} action={roomCount > 0 ? actions : null}>
+      <ConnectionBanner />
+      <RoomList />
+    </Screen>
+  );
+}
