@@ -69,6 +69,8 @@ function evictExpired(name: CollectionName, records: Cache['records'], today: Lo
 
 function applyPull(name: CollectionName, cache: Cache, pull: PullResult): Cache {
   const records = applyChanges(name, pull.isSnapshot ? {} : cache.records, pull.changes);
+  // An untouched cache is not rewritten to disk. Its older cursor only repeats part of a day's pull.
+  if (records === cache.records && pull.today === cache.pulledOn) return cache;
   return {
     records: pull.today === cache.pulledOn ? records : evictExpired(name, records, pull.today),
     cursor: pull.cursor,
@@ -81,7 +83,8 @@ function defineCacheSlice(name: CollectionName): SliceDefinition {
   function reducer(cache: Cache = EMPTY_CACHE, action: UnknownAction): Cache {
     if (changesPulled.match(action)) return applyPull(name, cache, action.payload);
     if (!writeAcknowledged.match(action)) return cache;
-    return { ...cache, records: applyChanges(name, cache.records, action.payload.changes) };
+    const records = applyChanges(name, cache.records, action.payload.changes);
+    return records === cache.records ? cache : { ...cache, records };
   }
 
   const schema = z.object({

@@ -8,7 +8,7 @@ import { selectCache } from './cache-slices';
 import { listRestoreWrites } from './restore';
 import { enqueueWrites } from './writes';
 
-/** The lowest cursor, or zero if a cache is missing or the phone's date has moved back. */
+/** Starts from zero if a cache is missing or the phone's date has moved back. */
 function selectPullPosition(state: RootState): { cursor: number; epoch?: string } {
   const caches = COLLECTION_NAMES.map((name) => selectCache(state, name));
   const { epoch } = state.logsCache;
@@ -17,7 +17,8 @@ function selectPullPosition(state: RootState): { cursor: number; epoch?: string 
       cache.epoch === epoch && cache.pulledOn !== null && cache.pulledOn <= selectToday(state),
   );
   if (epoch === null || !canContinue) return { cursor: 0 };
-  return { cursor: Math.min(...caches.map((cache) => cache.cursor)), epoch };
+  const lowestStoredCursor = Math.min(...caches.map((cache) => cache.cursor));
+  return { cursor: state.syncStatus.cursor ?? lowestStoredCursor, epoch };
 }
 
 /** Collects every page first, so that screens never derive an answer from half of the facts. */

@@ -14,6 +14,8 @@ interface SyncStatusState {
   lastSyncAt: string | null;
   failure: SyncFailure | null;
   clockSkewMs: number;
+  /** The cursor that the caches in memory have reached. Null before this launch's first pull. */
+  cursor: number | null;
 }
 
 declare module '../store/types' {
@@ -27,6 +29,7 @@ const initialState: SyncStatusState = {
   lastSyncAt: null,
   failure: null,
   clockSkewMs: 0,
+  cursor: null,
 };
 
 function updateUser(state: SyncStatusState, user: User) {
@@ -61,6 +64,7 @@ const syncStatusSlice = createSlice({
         updateUser(state, payload.user);
         state.lastSyncAt = payload.pulledAt;
         state.clockSkewMs = payload.clockSkewMs;
+        state.cursor = payload.cursor;
       }),
   selectors: {
     selectServerUser: (state) => state.user,
