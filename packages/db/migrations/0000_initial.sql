@@ -169,6 +169,36 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "vendor_authorizations" (
+	"user_id" uuid NOT NULL,
+	"vendor" text NOT NULL,
+	"state_hash" text NOT NULL,
+	"code_verifier" text NOT NULL,
+	"return_url" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "vendor_authorizations_user_id_vendor_pk" PRIMARY KEY("user_id","vendor"),
+	CONSTRAINT "vendor_authorizations_state_hash_unique" UNIQUE("state_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "vendor_grants" (
+	"user_id" uuid NOT NULL,
+	"vendor" text NOT NULL,
+	"vendor_user_id" text NOT NULL,
+	"encrypted_tokens" text NOT NULL,
+	CONSTRAINT "vendor_grants_user_id_vendor_pk" PRIMARY KEY("user_id","vendor"),
+	CONSTRAINT "vendor_grants_vendor_user_unique" UNIQUE("vendor","vendor_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "vendor_records" (
+	"user_id" uuid NOT NULL,
+	"vendor" text NOT NULL,
+	"id" text NOT NULL,
+	"date" date NOT NULL,
+	"version_ms" bigint NOT NULL,
+	"values" jsonb,
+	CONSTRAINT "vendor_records_user_id_vendor_id_pk" PRIMARY KEY("user_id","vendor","id")
+);
+--> statement-breakpoint
 ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -185,6 +215,9 @@ ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "write_receipts" ADD CONSTRAINT "write_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendor_authorizations" ADD CONSTRAINT "vendor_authorizations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendor_grants" ADD CONSTRAINT "vendor_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vendor_records" ADD CONSTRAINT "vendor_records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_room_id_position_index" ON "messages" USING btree ("room_id","position");--> statement-breakpoint
 CREATE INDEX "messages_room_id_revision_index" ON "messages" USING btree ("room_id","revision");--> statement-breakpoint
@@ -201,4 +234,5 @@ CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id
 CREATE INDEX "records_user_id_collection_date_index" ON "records" USING btree ("user_id","collection","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "records_one_active_enrollment" ON "records" USING btree ("user_id") WHERE "records"."collection" = 'enrollments' and "records"."data" ->> 'status' = 'active';--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_id_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "vendor_records_user_id_vendor_date_index" ON "vendor_records" USING btree ("user_id","vendor","date");

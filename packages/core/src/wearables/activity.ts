@@ -17,3 +17,7 @@ export const activitySchema = z.object({
   averageHr: z.number().min(30).max(250).nullable(),
 });
 export type Activity = z.infer<typeof activitySchema>;
+export type ActivityKind = Activity['kind'];
+
+/** Marks an activity that the athlete chose not to log. */
+export const activityDismissalSchema = activitySchema.pick({ id: true, date: true });
