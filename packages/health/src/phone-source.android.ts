@@ -1,0 +1,1 @@
+export { healthConnectSource as phoneSource } from './health-connect/source';

@@ -1,0 +1,1 @@
+export { appleHealthSource as phoneSource } from './apple-health/source';
