@@ -1,3 +1,8 @@
+import { SourceCard } from './SourceCard';
+import { useHealthSources } from './use-health-sources';
+
 export function SourceList() {
-  return null;
+  return useHealthSources().map((healthSource) => (
+    <SourceCard key={healthSource.source} healthSource={healthSource} />
+  ));
 }

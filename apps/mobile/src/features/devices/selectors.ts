@@ -1,9 +1,41 @@
 import type { Source } from '@muster/core/readiness/metric';
+import { hasRecoveryData } from '@muster/core/readiness/score';
+import type { DeviceLink } from '@muster/core/wearables/device-link';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectToday } from '../../store/app-slice';
 import type { RootState } from '../../store/types';
 import { createRecordsSelector } from '../../sync/selectors';
+import { selectMetrics } from '../readiness/selectors';
+import { selectPhoneLinks } from './devices-slice';
 
-const selectDeviceLinks = createRecordsSelector('deviceLinks');
+const selectLinks = createSelector(
+  [createRecordsSelector('deviceLinks'), selectPhoneLinks],
+  (vendorLinks, phoneLinks) => [...vendorLinks, ...Object.values(phoneLinks)],
+);
+
+export function selectLink(state: RootState, source: Source): DeviceLink | undefined {
+  return selectLinks(state).find((link) => link.source === source);
+}
 
 export function selectSourceLastSyncAt(state: RootState, source: Source): string | null {
-  return selectDeviceLinks(state).find((link) => link.source === source)?.lastSyncAt ?? null;
+  return selectLink(state, source)?.lastSyncAt ?? null;
+}
+
+export const selectSourceMetrics = createSelector(
+  [selectMetrics, (_state: RootState, source: Source) => source],
+  (metrics, source) => metrics.filter((metric) => metric.source === source),
+);
+
+export function selectHasLastNight(state: RootState, source: Source): boolean {
+  const today = selectToday(state);
+  return selectSourceMetrics(state, source).some(
+    (metric) => metric.date === today && hasRecoveryData(metric),
+  );
+}
+
+/** The link that Today warns about. A failed sync matters there only while last night is missing. */
+export function selectBrokenLink(state: RootState): DeviceLink | undefined {
+  return selectLinks(state).find(({ source, status }) =>
+    status === 'error' ? !selectHasLastNight(state, source) : status !== 'connected',
+  );
 }

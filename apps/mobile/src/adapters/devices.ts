@@ -1,3 +1,0 @@
-import type { DevicePorts } from '../ports/devices';
-
-export const deviceAdapters: DevicePorts = {};

@@ -1,0 +1,1 @@
+export { LinkReturnScreen as default } from '../features/devices/LinkReturnScreen';
