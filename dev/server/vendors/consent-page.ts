@@ -4,6 +4,7 @@ export function renderConsentPage(vendorName: string) {
   return html`<!doctype html>
     <html lang="en">
       <meta name="viewport" content="width=device-width, initial-scale=1" />
+      <link rel="icon" href="data:," />
       <title>${vendorName} stand-in</title>
       <style>
         body {

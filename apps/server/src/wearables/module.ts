@@ -7,7 +7,7 @@ import type { WearablesContext } from './context';
 import { createGarminConnector } from './garmin/connector';
 import { createRevocationHandler, revokeGrants } from './revocation';
 import { createLinkRoutes } from './routes';
-import { createSyncHandlers, enqueueEvents } from './sync-jobs';
+import { createNotificationQueue, createSyncHandlers } from './sync-jobs';
 import { createWhoopConnector } from './whoop/connector';
 
 /** Each returns null when its vendor's settings are absent. */
@@ -23,9 +23,7 @@ export function createWearablesModule(dependencies: Dependencies): ServerModule 
     tokenKey: deriveKey(settings.APP_SECRET, 'vendor tokens'),
   };
   const webhookRoutes = context.connectors.map((connector) =>
-    connector.createWebhookRoute((notifications) =>
-      enqueueEvents(db, connector.vendor, notifications),
-    ),
+    connector.createWebhookRoute(createNotificationQueue(db, connector.vendor)),
   );
 
   return {

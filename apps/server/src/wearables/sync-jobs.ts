@@ -3,8 +3,9 @@ import { getPullStart } from '@muster/core/wearables/health-source';
 import type { Database, Executor } from '@muster/db/client';
 import { vendorGrants } from '@muster/db/schema/wearables';
 import { z } from 'zod';
+import { createJobBatcher } from '../lib/job-batcher';
 import { enqueueJob, handleJob, type JobHandler } from '../lib/jobs';
-import type { Notification } from './connector';
+import type { EnqueueNotifications } from './connector';
 import type { WearablesContext } from './context';
 import { findGrant, matchVendorAccount, type VendorAccount } from './grants';
 import { findLink } from './link-status';
@@ -27,11 +28,16 @@ export function enqueueBackfill(executor: Executor, account: VendorAccount): Pro
   return enqueueJob(executor, syncJob, { ...account, task: { type: 'backfill' } });
 }
 
-/** If this fails midway the vendor delivers the batch again, and a repeated event is harmless. */
-export async function enqueueEvents(db: Database, vendor: Vendor, notifications: Notification[]) {
-  for (const { vendorUserId, event } of notifications) {
-    await enqueueJob(db, syncJob, { vendor, vendorUserId, task: { type: 'event', event } });
-  }
+export function createNotificationQueue(db: Database, vendor: Vendor): EnqueueNotifications {
+  const enqueueJobs = createJobBatcher(db, syncJob);
+  return (notifications) =>
+    enqueueJobs(
+      notifications.map(({ vendorUserId, event }) => ({
+        vendor,
+        vendorUserId,
+        task: { type: 'event', event },
+      })),
+    );
 }
 
 export async function enqueueCatchUps(db: Database): Promise<void> {
