@@ -9,21 +9,21 @@ export function runNpmScript(name: string, args: string[] = [], env = {}) {
 }
 
 /** Starts the built server in its own process, with no stand-in. Needs `npm run build:server`. */
-export async function startReleaseServer(settings: { DATABASE_URL: string; APP_SECRET?: string }) {
-  const port = await getFreePort();
+export async function startReleaseServer(settings: Record<string, string>) {
+  const port = settings.PORT ?? (await getFreePort());
   const url = `http://127.0.0.1:${port}`;
   const subprocess = execa(process.execPath, ['apps/server/dist/main.js'], {
     cwd: PROJECT_DIRECTORY,
     reject: false,
     extendEnv: false,
     env: {
-      DATABASE_URL: settings.DATABASE_URL,
-      APP_SECRET: settings.APP_SECRET ?? 'a-test-secret-of-more-than-32-characters',
+      APP_SECRET: 'a-test-secret-of-more-than-32-characters',
       PORT: String(port),
       PUBLIC_URL: url,
       // Nothing listens here: an unreachable mail server must not stop anything.
       SMTP_URL: `smtp://127.0.0.1:${await getFreePort()}`,
       MAIL_FROM: 'muster@example.test',
+      ...settings,
     },
   });
 

@@ -31,7 +31,8 @@ async function fetchAllPages(state: RootState, { api, ports }: Services): Promis
   while (true) {
     const page = await api.request(pullChangesEndpoint, { query: { ...position, today } });
     const { cursor, epoch, user } = page;
-    const isFromZero = epoch !== position.epoch;
+    // A pull from zero omits deletions, so it must replace the caches.
+    const isFromZero = position.cursor === 0 || epoch !== position.epoch;
     changes = isFromZero ? page.changes : [...changes, ...page.changes];
     isSnapshot ||= isFromZero;
     position = { cursor, epoch };
