@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { getTrailingRange, getWeekday, listDates, type LocalDate } from '@muster/core/lib/dates';
+import {
+  DAYS_PER_WEEK,
+  countDaysBetween,
+  getTrailingRange,
+  getWeekday,
+  listDates,
+  type LocalDate,
+} from '@muster/core/lib/dates';
 import { roundHalfUp } from '@muster/core/lib/math';
 import type { LogContent } from '@muster/core/training/log';
 import { listRecords, putRecords } from '@muster/server/sync/records';
@@ -27,10 +34,20 @@ const OUTINGS = {
   ruck: { movementId: 'ruck', movementName: 'Ruck', metresPerMinute: 98, gainM: 180, packKg: 14 },
 };
 
+/** Three weeks that build, then an easy one. */
+const WEEKLY_VOLUME_FACTORS = [0.9, 1, 1.15, 0.7];
+const FIRST_CYCLE_MONDAY = '2001-01-01';
+
+function getVolumeFactor(date: LocalDate): number {
+  const weekIndex = Math.floor(countDaysBetween(FIRST_CYCLE_MONDAY, date) / DAYS_PER_WEEK);
+  return WEEKLY_VOLUME_FACTORS[weekIndex % WEEKLY_VOLUME_FACTORS.length] ?? 1;
+}
+
 /** Lifts on Monday and Thursday, a run on Tuesday and a ruck on Saturday. */
 function createSampleLog(date: LocalDate): LogContent | null {
   const weekday = getWeekday(date);
-  const durationMin = roundHalfUp((weekday === 6 ? 95 : 55) + 12 * calculateDailyVariation(date));
+  const plannedMin = (weekday === 6 ? 95 : 55) * getVolumeFactor(date);
+  const durationMin = roundHalfUp(plannedMin + 12 * calculateDailyVariation(date));
   const common = { date, durationMin, adjustment: 'none' } as const;
 
   if (weekday === 1 || weekday === 4) {

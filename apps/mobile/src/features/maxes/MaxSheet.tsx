@@ -13,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { deleteRecords } from '../../sync/writes';
 import { MAX_KIND_LABELS } from './descriptions';
+import { EstimateFields } from './EstimateFields';
 import { saveMax } from './max-actions';
 import type { Lift } from './selectors';
 
@@ -72,8 +73,11 @@ export function MaxSheet({ lift, max, onClose }: MaxSheetProps) {
         }
       }
     >
-      <NumberField {...weight} label="One-rep max" unit={WEIGHT_UNITS[units]} />
       <ChoiceField {...kind} label="How you know" options={KIND_OPTIONS} />
+      {kind.value === 'estimated' ? (
+        <EstimateFields units={units} onEstimate={weight.onChange} />
+      ) : null}
+      <NumberField {...weight} label="One-rep max" unit={WEIGHT_UNITS[units]} />
       <DateField {...date} label="Date" max={today} />
     </RecordSheet>
   );

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Column } from '../../components/ui/Column';
 import { Icon } from '../../components/ui/Icon';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
@@ -17,9 +18,15 @@ export function FatigueNotice() {
       accessibilityHint="Opens your recovery trends"
       onPress={() => router.navigate('/progress?section=recovery')}
     >
-      <Notice tone="amber" title={FATIGUE_TITLE} message={describeSigns(fatigue)}>
-        <Row justify="space-between">
-          <Text variant="bodyStrong">{describeAdvice(fatigue)}</Text>
+      <Notice tone="amber" title={FATIGUE_TITLE} message={describeAdvice(fatigue)}>
+        <Row>
+          <Column fill>
+            {describeSigns(fatigue).map((sentence) => (
+              <Text key={sentence} variant="small" color="muted">
+                {sentence}
+              </Text>
+            ))}
+          </Column>
           <Icon name="chevron-forward" color="muted" />
         </Row>
       </Notice>

@@ -7,20 +7,20 @@ export const FATIGUE_TITLE = 'Fatigue is building';
 function describeTrend(name: string, unit: string, trend: BaselineTrend | null): string | null {
   if (!trend?.usualRange) return null;
   const { weekMean, position, usualRange } = trend;
-  return `${name} averages ${weekMean} ${unit}, ${position} your usual ${usualRange.join('–')}.`;
+  return `${name} averages ${weekMean} ${unit}, ${position} your ${usualRange.join('–')}.`;
 }
 
 /** One sentence for each sign that is present. */
-export function describeSigns({ evidence, signs }: FatigueAssessment): string {
+export function describeSigns({ evidence, signs }: FatigueAssessment): string[] {
   const { load, hrv, restingHr, sleep, redDayCount } = evidence;
   const sentences: Record<FatigueSign, string | null> = {
     load: load && `Your load is ${formatNumber(load.ratio, 2)} times your usual week.`,
     hrv: describeTrend('HRV', 'ms', hrv),
-    restingHr: describeTrend('Resting heart rate', 'bpm', restingHr),
+    restingHr: describeTrend('Resting HR', 'bpm', restingHr),
     sleep: sleep && `You are ${formatDuration(sleep.shortfallMinutes * 60)} short of sleep.`,
     redDays: `${redDayCount} of the last 7 days were red.`,
   };
-  return signs.map((sign) => sentences[sign]).join(' ');
+  return signs.flatMap((sign) => sentences[sign] ?? []);
 }
 
 export function describeAdvice({ signs }: FatigueAssessment): string {

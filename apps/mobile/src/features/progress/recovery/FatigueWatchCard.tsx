@@ -33,10 +33,6 @@ function summarizeTrend(trend: BaselineTrend | null): string | null {
   return trend?.usualRange ? POSITION_LABELS[trend.position] : null;
 }
 
-function summarizeShortfall(minutes: number): string {
-  return minutes === 0 ? 'On target' : `${formatDuration(minutes * 60)} short`;
-}
-
 /** Null for a sign that has too little data. */
 function summarizeEvidence(evidence: FatigueEvidence): Record<FatigueSign, string | null> {
   const { load, hrv, restingHr, sleep, redDayCount, scoredDayCount } = evidence;
@@ -44,7 +40,7 @@ function summarizeEvidence(evidence: FatigueEvidence): Record<FatigueSign, strin
     load: load && load.level !== 'unknown' ? `${formatNumber(load.ratio, 2)}× usual` : null,
     hrv: summarizeTrend(hrv),
     restingHr: summarizeTrend(restingHr),
-    sleep: sleep && summarizeShortfall(sleep.shortfallMinutes),
+    sleep: sleep && `${formatDuration(sleep.meanMinutes * 60)} a night`,
     redDays: scoredDayCount > 0 ? `${redDayCount} of ${scoredDayCount}` : null,
   };
 }
