@@ -5,7 +5,10 @@ import { instantSchema, localDateSchema, slugSchema, uuidSchema } from '../lib/s
 export const maxSchema = z.object({
   id: uuidSchema,
   movementId: slugSchema,
-  valueKg: z.number('Enter the most you can lift once.').min(1).max(700),
+  valueKg: z
+    .number('Enter the most you can lift once.')
+    .min(1)
+    .max(700, 'That is too heavy. Check the number.'),
   kind: z.enum(['tested', 'estimated']),
   date: localDateSchema,
   /** Orders values that share a date. */

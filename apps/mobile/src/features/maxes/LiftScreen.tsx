@@ -3,15 +3,13 @@ import { formatWeight } from '@muster/core/units/format';
 import type { UnitSystem } from '@muster/core/units/units';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { goBack } from '../../components/navigation';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { FigureRow } from '../../components/ui/FigureRow';
-import { Icon } from '../../components/ui/Icon';
-import { ListRow } from '../../components/ui/ListRow';
-import { Screen, screenContentStyle } from '../../components/ui/Screen';
+import { RecordList } from '../../components/ui/RecordList';
+import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { buildMaxFigure, describeMax } from './descriptions';
@@ -59,19 +57,14 @@ function LiftHistory({ lift }: { lift: Lift }) {
         <Button variant="primary" icon="add" label="Add a max" onPress={() => setSheet({})} />
       }
     >
-      <FlatList
-        data={lift.maxes.toReversed()}
-        contentContainerStyle={screenContentStyle}
-        ListHeaderComponent={<LiftSummary lift={lift} units={units} />}
-        renderItem={({ item: max }) => (
-          <Card onPress={() => setSheet({ max })}>
-            <ListRow
-              title={formatWeight(max.valueKg, units)}
-              subtitle={describeMax(max)}
-              trailing={<Icon name="create-outline" color="muted" />}
-            />
-          </Card>
-        )}
+      <RecordList
+        header={<LiftSummary lift={lift} units={units} />}
+        records={lift.maxes.toReversed()}
+        describeRecord={(max) => ({
+          title: formatWeight(max.valueKg, units),
+          subtitle: describeMax(max),
+        })}
+        onEdit={(max) => setSheet({ max })}
       />
       {sheet ? <MaxSheet lift={lift} max={sheet.max} onClose={() => setSheet(null)} /> : null}
     </Screen>

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
+import { ChartList } from '../../components/charts/ChartList';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { screenContentStyle } from '../../components/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { LiftRow } from './LiftRow';
@@ -15,10 +14,9 @@ export function MaxTrendsSection() {
   const lifts = useAppSelector(selectLifts);
 
   return (
-    <FlatList
+    <ChartList
       data={lifts.filter(({ maxes }) => maxes.length > 0)}
       keyExtractor={(lift) => lift.movementId}
-      contentContainerStyle={screenContentStyle}
       renderItem={({ item: lift }) => (
         <Card>
           <LiftRow lift={lift} units={units} />

@@ -5,6 +5,9 @@ import { formatDuration, formatHoursMinutes } from '@muster/core/units/format';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Card } from '../../../components/ui/Card';
 import { FigureRow } from '../../../components/ui/FigureRow';
+import { Text } from '../../../components/ui/Text';
+
+const CHART_HEIGHT = 116;
 
 function formatMinutes(minutes: number): string {
   return formatDuration(minutes * 60);
@@ -37,11 +40,16 @@ export function SleepWeekCard({ sleep }: { sleep: SleepWeek }) {
           target: minutes === null ? undefined : SLEEP_TARGET_MINUTES,
           color: 'indigo',
         }))}
+        height={CHART_HEIGHT}
         tickValues={[SLEEP_TARGET_MINUTES / 2, SLEEP_TARGET_MINUTES]}
         formatTick={formatMinutes}
         formatValue={formatMinutes}
         summary={`Sleep over ${nights.length} nights: ${formatMinutes(shortfallMinutes)} short of ${target} a night.`}
       />
+      <Text
+        variant="small"
+        color="muted"
+      >{`Grey: how far each night fell short of ${target}. A long night does not cancel a short one.`}</Text>
     </Card>
   );
 }
