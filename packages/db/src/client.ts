@@ -15,6 +15,8 @@ export function createDatabase(url: string, onConnectionError: (error: Error) =>
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // On large tables, JIT compilation takes longer than any of our queries runs.
+    options: '-c jit=off',
   });
   // Without both listeners, a PostgreSQL restart raises an unhandled `error` event.
   pool.on('error', onConnectionError);
