@@ -10,7 +10,7 @@ export const RELEASE_WEB_DIRECTORY = fileURLToPath(
 /** Opens `route` signed in as `athlete`, by storing a new session as a sign-in would. */
 export async function openApp(page: Page, server: { url: string }, athlete: Athlete, route = '/') {
   const { accessToken, refreshToken } = await athlete.startSession();
-  await page.goto(`${server.url}/app/favicon.ico`);
+  await page.goto(`${server.url}/health`);
   await page.evaluate(
     (credentials) => {
       localStorage.setItem('muster.installed', 'true');
