@@ -12,8 +12,9 @@ export function createAppleIssuer(issuerUrl: string) {
   const keyHeader = { alg: 'RS256', kid: randomUUID() };
   const emailsByCode = new Map<string, string>();
   const emailsByRefreshToken = new Map<string, string>();
+  const grantedEmails = new Set<string>();
 
-  const hasGrant = (email: string) => [...emailsByRefreshToken.values()].includes(email);
+  const hasGrant = (email: string) => grantedEmails.has(email);
 
   async function signIdentityToken(claims: JWTPayload) {
     const exp = Math.floor(Date.now() / 1000) + 600;
@@ -65,11 +66,13 @@ export function createAppleIssuer(issuerUrl: string) {
       emailsByCode.delete(code);
       const refreshToken = randomUUID();
       emailsByRefreshToken.set(refreshToken, email);
+      grantedEmails.add(email);
       return refreshToken;
     },
 
     revokeToken(refreshToken: string): void {
-      emailsByRefreshToken.delete(refreshToken);
+      const email = emailsByRefreshToken.get(refreshToken);
+      if (email !== undefined) grantedEmails.delete(email);
     },
   };
 }

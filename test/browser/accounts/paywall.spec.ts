@@ -1,10 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { setPaidUntil } from '@muster/server/accounts/subscriptions';
 import dayjs from 'dayjs';
 import { endSubscription } from '../../support/accounts';
 import { createAthlete, seedTraining } from '../../support/athlete';
 import { getButton, openApp, setAirplaneMode } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
-import { getHeading } from './locators';
+import { fetchLogs, finishWorkout, openPlayer } from '../../support/player';
+import { createLogVersion } from '../../support/records';
+import { getHeading, openRow } from './locators';
 
 test.describe('a lapsed subscriber', () => {
   test.beforeEach(({ server, athlete }) => endSubscription(server, athlete));
@@ -40,6 +43,21 @@ test.describe('a lapsed subscriber', () => {
     await expect(getHeading(page, 'Subscription ended')).toBeVisible();
   });
 
+  test('can read their logs', async ({ page, server, athlete }) => {
+    const sets = [{ movementId: 'deadlift', movementName: 'Deadlift', reps: 5, loadKg: 150 }];
+    await athlete.request(
+      'PUT',
+      `/logs/${randomUUID()}`,
+      createLogVersion({ title: 'Pull day', sets }),
+    );
+    await openApp(page, server, athlete);
+
+    await openRow(page, 'History');
+    await page.getByRole('button', { name: 'Pull day' }).click();
+
+    await expect(page.getByText('Deadlift')).toBeVisible();
+  });
+
   test('can sign out from the paywall', async ({ page, server, athlete }) => {
     await openApp(page, server, athlete);
 
@@ -47,6 +65,37 @@ test.describe('a lapsed subscriber', () => {
     await getButton(page.getByRole('dialog'), 'Sign out').click();
 
     await expect(getButton(page, 'Sign in')).toBeVisible();
+  });
+});
+
+test.describe('a workout that is open when the subscription lapses', () => {
+  test.beforeEach(async ({ page, server, athlete }) => {
+    await seedTraining(server, athlete);
+    await openPlayer(page, server, athlete);
+    await page.getByRole('checkbox').first().click();
+    await endSubscription(server, athlete);
+  });
+
+  test('can be finished and synced before the paywall shows', async ({ page, athlete }) => {
+    const pull = page.waitForResponse('**/changes?*');
+    await setAirplaneMode(page, true);
+    await setAirplaneMode(page, false);
+    await pull;
+
+    await finishWorkout(page);
+    await getButton(page, 'Done').click();
+
+    await expect(getHeading(page, 'Subscription ended')).toBeVisible();
+    await expect.poll(() => fetchLogs(athlete)).toHaveLength(1);
+  });
+
+  test('can be resumed from the paywall after a relaunch', async ({ page, server }) => {
+    await page.goto(`${server.url}/app/`);
+    await expect(getHeading(page, 'Subscription ended')).toBeVisible();
+
+    await openRow(page, 'Resume');
+
+    await expect(getButton(page, 'Finish')).toBeVisible();
   });
 });
 

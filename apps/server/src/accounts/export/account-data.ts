@@ -2,9 +2,11 @@ import type { User } from '@muster/core/accounts/user';
 import { COLLECTION_NAMES } from '@muster/core/sync/collections';
 import type { Executor } from '@muster/db/client';
 import { appleIdentities } from '@muster/db/schema/apple';
+import { messages, photos, roomMembers, rooms } from '@muster/db/schema/chat';
 import { purchases } from '@muster/db/schema/purchases';
 import { logVersions } from '@muster/db/schema/records';
-import { eq } from 'drizzle-orm';
+import { vendorGrants, vendorRecords } from '@muster/db/schema/wearables';
+import { eq, sql } from 'drizzle-orm';
 import { listRecords } from '../../sync/records';
 
 type SectionQuery = (executor: Executor, userId: string) => Promise<unknown[]>;
@@ -26,6 +28,44 @@ const TABLE_SECTIONS: Record<string, SectionQuery> = {
       .select({ subject: appleIdentities.subject })
       .from(appleIdentities)
       .where(eq(appleIdentities.userId, userId)),
+  vendorAccounts: (executor, userId) =>
+    executor
+      .select({ vendor: vendorGrants.vendor, vendorUserId: vendorGrants.vendorUserId })
+      .from(vendorGrants)
+      .where(eq(vendorGrants.userId, userId)),
+  vendorRecords(executor, userId) {
+    const { vendor, id, date, values } = vendorRecords;
+    return executor
+      .select({ vendor, id, date, values })
+      .from(vendorRecords)
+      .where(eq(vendorRecords.userId, userId))
+      .orderBy(date);
+  },
+  rooms: (executor, userId) =>
+    executor
+      .select({
+        id: rooms.id,
+        kind: rooms.kind,
+        name: rooms.name,
+        isPeerBlocked: roomMembers.isPeerBlocked,
+      })
+      .from(roomMembers)
+      .innerJoin(rooms, eq(rooms.id, roomMembers.roomId))
+      .where(eq(roomMembers.userId, userId)),
+  messages(executor, userId) {
+    const { id, roomId, text, photoId, replyToId, pinned, createdAt } = messages;
+    return executor
+      .select({ id, roomId, text, photoId, replyToId, pinned, createdAt })
+      .from(messages)
+      .where(eq(messages.senderId, userId))
+      .orderBy(createdAt);
+  },
+  // Listed by API path, because their bytes could make the file too large for a phone's memory.
+  photos: (executor, userId) =>
+    executor
+      .select({ id: photos.id, path: sql<string>`'/media/' || ${photos.id}` })
+      .from(photos)
+      .where(eq(photos.uploaderId, userId)),
 };
 
 /** Everything stored about the user, except credentials. */

@@ -1,19 +1,26 @@
-import { formatCount, formatList } from '@muster/core/lib/text';
+import { formatCount } from '@muster/core/lib/text';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { useServices } from '../../../session/context';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
 import { selectDraft, selectQueueEntries } from '../../../sync/queue-slice';
+import { selectOutboxEntries } from '../../chat/state/outbox-slice';
 import type { ClosableProps } from '../SheetRow';
 
 /** Null when the server has everything. */
 function selectUnsyncedWarning(state: RootState): string | null {
   const changeCount = selectQueueEntries(state).length;
-  const items = [];
-  if (changeCount > 0) items.push(formatCount(changeCount, 'change'));
-  if (selectDraft(state)) items.push('an open workout');
-  if (items.length === 0) return null;
-  return `Not synced yet: ${formatList(items)}. Only this phone has a copy, and it waits here until you sign in again.`;
+  const messageCount = selectOutboxEntries(state).length;
+  const sentences = [];
+  if (changeCount > 0) {
+    sentences.push(
+      `Not synced yet: ${formatCount(changeCount, 'change')}. Only this phone has a copy, and sends it when you sign in here again.`,
+    );
+  }
+  if (selectDraft(state)) sentences.push('Your open workout will wait on this phone.');
+  if (messageCount > 0)
+    sentences.push(`${formatCount(messageCount, 'unsent message')} will be lost.`);
+  return sentences.length > 0 ? sentences.join(' ') : null;
 }
 
 export function SignOutDialog({ onClose }: ClosableProps) {

@@ -1,6 +1,5 @@
 import { OFFLINE_GRACE_DAYS } from '@muster/core/accounts/subscription';
 import { router } from 'expo-router';
-import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -11,8 +10,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { usePorts } from '../../../session/context';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDraft } from '../../../sync/queue-slice';
 import { selectUser } from '../../../sync/selectors';
+import { ResumeBar } from '../../workout/ResumeBar';
 import { AccountDataSection } from '../data/AccountDataSection';
 import { selectAccessStatus } from '../selectors';
 import { PlanPicker } from './PlanPicker';
@@ -54,7 +53,6 @@ export function PaywallScreen() {
   const { billing } = usePorts();
   const { email } = useAppSelector(selectUser);
   const status = useAppSelector(selectAccessStatus);
-  const hasOpenWorkout = useAppSelector((state) => selectDraft(state) !== null);
   if (status === 'active') return null;
   const { title, message } = TEXTS_BY_STATUS[status];
 
@@ -72,11 +70,7 @@ export function PaywallScreen() {
       }
     >
       {message ? <Text color="muted">{message}</Text> : <BenefitsCard />}
-      {hasOpenWorkout ? (
-        <Notice tone="info" title="You have a workout open" message="You can finish and save it.">
-          <Button icon="play" label="Resume workout" onPress={() => router.push('/workout')} />
-        </Notice>
-      ) : null}
+      <ResumeBar />
       {billing ? (
         <PlanPicker billing={billing} />
       ) : (

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Credentials } from '@muster/core/accounts/credentials';
 import { logInEndpoint, signUpEndpoint } from '@muster/core/accounts/endpoints';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
@@ -25,6 +26,7 @@ export function PasswordSignInForm() {
   const { signIn } = useSessionManager();
   const [isNewAccount, setIsNewAccount] = useState(false);
   const [isResetOpen, setIsResetOpen] = useState(false);
+  const passwordInputRef = useRef<TextInput>(null);
   const endpoint = isNewAccount ? signUpEndpoint : logInEndpoint;
 
   const { control, handleSubmit } = useForm<Credentials>({
@@ -48,9 +50,15 @@ export function PasswordSignInForm() {
     <>
       <Segments label="Account" options={MODES} value={isNewAccount} onChange={setIsNewAccount} />
       <Card>
-        <EmailField {...email} />
+        <EmailField
+          {...email}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInputRef.current?.focus()}
+        />
         <PasswordField
           {...password}
+          ref={passwordInputRef}
           label="Password"
           isNew={isNewAccount}
           onSubmitEditing={() => submit.run()}
