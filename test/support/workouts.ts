@@ -78,7 +78,7 @@ export function createWorkout(blocks, fields = {}) {
 /** A draft of `blocks`, started at `START_MS` by an athlete with `ATHLETE_CONTEXT`. */
 export function createTestDraft(blocks, { adjustment = 'none', ...workoutFields } = {}) {
   const workout = createWorkout(blocks, workoutFields);
-  return createDraft(randomUUID(), {
+  const snapshot = {
     date: '2027-01-07',
     startedAt: new Date(START_MS).toISOString(),
     adjustment,
@@ -87,7 +87,8 @@ export function createTestDraft(blocks, { adjustment = 'none', ...workoutFields 
       adjustment,
       ATHLETE_CONTEXT,
     ),
-  });
+  };
+  return createDraft({ logId: randomUUID(), planLabel: 'Test program, week 1', snapshot });
 }
 
 /** The instant `elapsedSec` after `START_MS`. */

@@ -62,8 +62,14 @@ function formatSetAmount({ reps, distanceM, durationSec, loadKg }: SetValues, un
   return durationSec ? formatDuration(durationSec) : undefined;
 }
 
+/** Keeps a plate's quarter, as in 101.25, and rounds a converted value such as 225.97 to 226. */
+function formatLoad(loadKg: number, units: UnitSystem): string {
+  const load = convertToDisplay(loadKg, WEIGHT_UNITS[units]);
+  return formatNumber(load, Number.isInteger(load * 4) ? 2 : 1);
+}
+
 function formatLoadAndAmount(set: SetValues, units: UnitSystem, loadSuffix: string): string {
-  const load = set.loadKg && `${convertToDisplay(set.loadKg, WEIGHT_UNITS[units])}${loadSuffix}`;
+  const load = set.loadKg && formatLoad(set.loadKg, units) + loadSuffix;
   return [load, formatSetAmount(set, units)].filter(Boolean).join(' × ');
 }
 
@@ -90,4 +96,15 @@ export function formatClockResult({ type, durationSec, roundCount }: ClockResult
     `${CLOCK_NAMES[type]} ${formatClock(durationSec)}`,
     type === 'amrap' && formatCount(roundCount, 'round'),
   );
+}
+
+/** Joins equal neighbours: three lines of "95 kg × 5" become "3 sets of 95 kg × 5". */
+export function collapseEqualSets(lines: readonly string[]): string[] {
+  const runs: { line: string; count: number }[] = [];
+  for (const line of lines) {
+    const run = runs.at(-1);
+    if (run?.line === line) run.count += 1;
+    else runs.push({ line, count: 1 });
+  }
+  return runs.map(({ line, count }) => (count > 1 ? `${count} sets of ${line}` : line));
 }

@@ -58,8 +58,10 @@ function getInitialSetCount(step: PrescribedStep, { clock, steps }: PrescribedBl
 }
 
 /** Throws if `snapshot` is invalid, because a stored draft that cannot be parsed blocks the launch. */
-export function createDraft(logId: string, snapshot: WorkoutDraft['snapshot']): WorkoutDraft {
-  const exercises = snapshot.prescription.blocks
+export function createDraft(
+  fields: Pick<WorkoutDraft, 'logId' | 'planLabel' | 'snapshot'>,
+): WorkoutDraft {
+  const exercises = fields.snapshot.prescription.blocks
     .flatMap((block, blockIndex) => block.steps.map((step) => ({ block, blockIndex, step })))
     .map(({ block, blockIndex, step }, id) =>
       createExercise(
@@ -69,8 +71,7 @@ export function createDraft(logId: string, snapshot: WorkoutDraft['snapshot']): 
     );
 
   return workoutDraftSchema.parse({
-    logId,
-    snapshot,
+    ...fields,
     exercises,
     activeExerciseId: exercises[0]?.id ?? null,
     restClock: null,

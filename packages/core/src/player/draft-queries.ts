@@ -79,3 +79,16 @@ export function isExerciseExpanded(draft: WorkoutDraft, exercise: Exercise): boo
     getExerciseBlock(draft, exercise).format === 'superset'
   );
 }
+
+/** The exercises whose sets the header counts: those of main blocks that are ticked set by set. */
+export function listWorkingExercises(draft: WorkoutDraft): Exercise[] {
+  return draft.exercises.filter(
+    (exercise) => !exercise.isGuided && getExerciseBlock(draft, exercise).role === 'main',
+  );
+}
+
+/** From 0 to 1, over every set that is not skipped. */
+export function calculateProgress({ exercises }: WorkoutDraft): number {
+  const completedCount = sumBy(exercises, countCompletedSets);
+  return completedCount / Math.max(1, completedCount + sumBy(exercises, countPendingSets));
+}

@@ -16,7 +16,14 @@ function startTimer(
 ): WorkoutDraft {
   const stopped = stopTimer(draft, nowMs);
   const clock = startClock(buildPeriods(stopped), nowMs);
-  const timer = { blockIndex: null, isExpanded: true, ...options, clock, roundCount: 0 };
+  const timer = {
+    blockIndex: null,
+    isExpanded: true,
+    ...options,
+    clock,
+    startedAtMs: nowMs,
+    roundCount: 0,
+  };
   return { ...stopped, restClock: null, timer };
 }
 
@@ -41,12 +48,23 @@ export function startBlockTimer(draft: WorkoutDraft, blockIndex: number, nowMs: 
   );
 }
 
-/** `exerciseId` and the guided exercises directly after it: a warm-up jog, repeats and a cool-down. */
-function listGuidedSequence({ exercises }: WorkoutDraft, exerciseId: number): Exercise[] {
-  const startIndex = exercises.findIndex(({ id }) => id === exerciseId);
-  const candidates = exercises.slice(startIndex).filter(hasPendingSets);
-  const endIndex = candidates.findIndex(({ isGuided }) => !isGuided);
-  return endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+function hasPack({ step }: Exercise): boolean {
+  return step.kind !== 'sets' && step.packKg !== undefined;
+}
+
+/**
+ * `first` and the guided exercises directly after it: a warm-up jog, repeats and a cool-down. It
+ * ends before a step that the athlete must get ready for: a test, or one that needs a pack put on.
+ */
+function listGuidedSequence(draft: WorkoutDraft, first: Exercise): Exercise[] {
+  const { exercises, snapshot } = draft;
+  const followers = exercises.slice(exercises.indexOf(first) + 1).filter(hasPendingSets);
+  const endIndex = followers.findIndex((exercise) => {
+    const isTest =
+      snapshot.prescription.isTest && getExerciseBlock(draft, exercise).role === 'main';
+    return !exercise.isGuided || isTest || (hasPack(exercise) && !hasPack(first));
+  });
+  return [first, ...(endIndex === -1 ? followers : followers.slice(0, endIndex))];
 }
 
 /** Guides an endurance sequence, or times the remaining sets of a hold. */
@@ -55,7 +73,7 @@ export function startExerciseTimer(draft: WorkoutDraft, exerciseId: number, nowM
     const exercise = findExercise(stopped, exerciseId);
     if (!exercise) return [];
     return exercise.isGuided
-      ? buildIntervalPeriods(stopped, listGuidedSequence(stopped, exerciseId))
+      ? buildIntervalPeriods(stopped, listGuidedSequence(stopped, exercise))
       : [LEAD_IN_PERIOD, ...buildIntervalPeriods(stopped, [exercise])];
   }
   return startTimer(draft, { type: 'interval' }, buildPeriods, nowMs);

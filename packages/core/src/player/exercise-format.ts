@@ -1,6 +1,6 @@
 import { formatSet } from '../history/log-format';
 import { groupBy } from '../lib/arrays';
-import { roundHalfUp } from '../lib/math';
+import { roundHalfUp, sumBy } from '../lib/math';
 import { formatCount, joinDetails } from '../lib/text';
 import type { Exercise, WorkoutDraft } from '../training/draft';
 import type { PrescribedBlock, PrescribedStep } from '../training/prescription';
@@ -9,7 +9,13 @@ import { formatStep, formatStepLoad, formatStepVolume } from '../training/step-f
 import { formatClock, formatWeight } from '../units/format';
 import type { UnitSystem } from '../units/units';
 import type { ClockType } from './clock';
-import { countCompletedSets, getExerciseBlock, isSetCompleted } from './draft-queries';
+import {
+  countCompletedSets,
+  countPendingSets,
+  getExerciseBlock,
+  isSetCompleted,
+  listWorkingExercises,
+} from './draft-queries';
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
@@ -60,12 +66,12 @@ function getCurrentStep({ step, sets, isGuided }: Exercise): PrescribedStep {
 
 /** The plan, as in "4×6 · 80 kg", until a set is logged. From then on, what was done. */
 export function formatExerciseSummary(exercise: Exercise, units: UnitSystem): string {
-  const { sets, isGuided, isSkipped } = exercise;
+  const { sets, isSkipped } = exercise;
   const step = getCurrentStep(exercise);
   const lastSet = sets.findLast(isSetCompleted);
   if (lastSet) {
     return joinDetails(
-      !isGuided && `${countCompletedSets(exercise)} of ${formatCount(sets.length, 'set')}`,
+      sets.length > 1 && `${countCompletedSets(exercise)} of ${sets.length} sets`,
       formatSet({ ...lastSet.values, isEndurance: step.kind !== 'sets' }, units),
     );
   }
@@ -90,4 +96,13 @@ export function formatExerciseDetail(exercise: Exercise, isReduced: boolean, uni
     formatLoadOrigin(step, isReduced, units),
     step.kind !== 'steady' && step.restSec ? `rest ${formatClock(step.restSec)}` : undefined,
   );
+}
+
+/** "2 of 12 sets", or the place in the program when there are no sets to count. */
+export function formatDraftProgress(draft: WorkoutDraft): string {
+  const exercises = listWorkingExercises(draft);
+  const completedCount = sumBy(exercises, countCompletedSets);
+  const totalCount = completedCount + sumBy(exercises, countPendingSets);
+  if (totalCount === 0 || draft.timer?.isExpanded) return draft.planLabel;
+  return `${completedCount} of ${formatCount(totalCount, 'set')}`;
 }

@@ -60,11 +60,13 @@ export function isUnusualDuration(
 }
 
 /** A clock that was left running must not give a set more time than the confirmed session. */
-function limitSetDuration({ values, typedFields }: DraftSet, durationMin: number) {
-  const isTooLong = roundHalfUp((values.durationSec ?? 0) / 60) > durationMin;
-  return isTooLong && !typedFields.includes('durationSec')
-    ? { ...values, durationSec: durationMin * 60 }
-    : values;
+function limitSetDuration(set: DraftSet, durationMin: number, prescription: Prescription) {
+  const setDurationMin = roundHalfUp((set.values.durationSec ?? 0) / 60);
+  const wasLeftRunning =
+    !set.typedFields.includes('durationSec') &&
+    setDurationMin > durationMin &&
+    isUnusualDuration(setDurationMin, prescription);
+  return wasLeftRunning ? { ...set.values, durationSec: durationMin * 60 } : set.values;
 }
 
 function buildLoggedSets(
@@ -80,7 +82,7 @@ function buildLoggedSets(
     movementName: step.movementName,
     isEndurance: step.kind === 'sets' ? undefined : true,
     isPreparatory: role === 'main' ? undefined : true,
-    ...limitSetDuration(set, durationMin),
+    ...limitSetDuration(set, durationMin, draft.snapshot.prescription),
   }));
 }
 

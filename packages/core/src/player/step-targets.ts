@@ -12,7 +12,7 @@ export function listStepTargets(step: EnduranceStep, units: UnitSystem): StepTar
   const optionalTargets = [
     { label: 'Distance', amount: step.distanceM, format: formatDistance, caption: scope },
     { label: 'Pace', amount: step.paceSecPerKm, format: formatPace, caption: 'on the flat' },
-    { label: 'Pack', amount: step.packKg, format: formatWeight, caption: 'on your back' },
+    { label: 'Pack', amount: step.packKg, format: formatWeight, caption: 'carried' },
     { label: 'Climb', amount: step.gainM, format: formatElevation, caption: scope },
   ];
   return [

@@ -45,26 +45,37 @@ function logGuidedLaps(draft: WorkoutDraft, exercise: Exercise, laps: Lap[], end
   }));
 }
 
-function logLaps(draft: WorkoutDraft, { clock }: Timer): WorkoutDraft {
-  const workLaps = listLaps(clock).filter(({ period }) => period.kind === 'work');
+/** Of `setCount` sets that the clock measured, those that were not also ticked while it ran. */
+function countUnloggedSets({ sets }: Exercise, setCount: number, { startedAtMs }: Timer): number {
+  const tickedSets = sets.filter(
+    ({ completedAtMs }) => completedAtMs !== null && completedAtMs > startedAtMs,
+  );
+  return Math.max(0, setCount - tickedSets.length);
+}
+
+function logLaps(draft: WorkoutDraft, timer: Timer): WorkoutDraft {
+  const endMs = timer.clock.anchorMs;
+  const workLaps = listLaps(timer.clock).filter(({ period }) => period.kind === 'work');
   let updated = draft;
   for (const [exerciseId, laps] of groupBy(workLaps, ({ period }) => period.exerciseId)) {
     const exercise = findExercise(draft, exerciseId);
     if (!exercise || exercise.isSkipped) continue;
+    const setCount = countUnloggedSets(exercise, countPerformedLaps(laps), timer);
     updated = exercise.isGuided
-      ? logGuidedLaps(updated, exercise, laps, clock.anchorMs)
-      : completePendingSets(updated, exercise.id, countPerformedLaps(laps), clock.anchorMs);
+      ? logGuidedLaps(updated, exercise, laps, endMs)
+      : completePendingSets(updated, exercise.id, setCount, endMs);
   }
   return updated;
 }
 
 /** Each AMRAP round is one set of every movement in the block. */
-function logRounds(draft: WorkoutDraft, { blockIndex, roundCount, clock }: Timer): WorkoutDraft {
+function logRounds(draft: WorkoutDraft, timer: Timer): WorkoutDraft {
   let updated = draft;
-  for (const exercise of listBlockExercises(draft, blockIndex)) {
+  for (const exercise of listBlockExercises(draft, timer.blockIndex)) {
     if (exercise.isSkipped) continue;
-    updated = addSets(updated, exercise.id, Math.max(0, roundCount - countPendingSets(exercise)));
-    updated = completePendingSets(updated, exercise.id, roundCount, clock.anchorMs);
+    const setCount = countUnloggedSets(exercise, timer.roundCount, timer);
+    updated = addSets(updated, exercise.id, Math.max(0, setCount - countPendingSets(exercise)));
+    updated = completePendingSets(updated, exercise.id, setCount, timer.clock.anchorMs);
   }
   return updated;
 }

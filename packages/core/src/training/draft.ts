@@ -28,6 +28,7 @@ export type Exercise = z.infer<typeof exerciseSchema>;
 const timerSchema = z.object({
   type: clockTypeSchema,
   clock: clockSchema,
+  startedAtMs: z.number(),
   /** Set when the clock is the one that this block prescribes. */
   blockIndex: z.int().nullable(),
   roundCount: z.int(),
@@ -51,6 +52,8 @@ export const workoutDraftSchema = z.object({
       plannedWorkoutId: true,
     })
     .extend({ startedAt: instantSchema, prescription: prescriptionSchema }),
+  /** For example "Alpine Ascent, week 7". */
+  planLabel: z.string(),
   exercises: z.array(exerciseSchema),
   activeExerciseId: z.int().nullable(),
   restClock: clockSchema.nullable(),

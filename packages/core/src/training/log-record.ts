@@ -31,6 +31,7 @@ const logSummarySchema = workoutLogSchema
     activityId: true,
   })
   .extend({
+    /** Working sets: neither endurance steps nor warm-ups. */
     setCount: z.int(),
     enduranceSec: z.number(),
     distanceM: z.number(),
@@ -74,7 +75,7 @@ export function buildLogRecord(
     enrollmentId: winner.enrollmentId,
     plannedWorkoutId: winner.plannedWorkoutId,
     activityId: winner.activityId,
-    setCount: winner.sets.length - enduranceSets.length,
+    setCount: winner.sets.filter((set) => !set.isEndurance && !set.isPreparatory).length,
     enduranceSec: sumBy(enduranceSets, (set) => set.durationSec ?? 0),
     distanceM: sumBy(enduranceSets, (set) => set.distanceM ?? 0),
     gainM: sumBy(enduranceSets, (set) => set.gainM ?? 0),

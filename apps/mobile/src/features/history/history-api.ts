@@ -1,3 +1,4 @@
+import type { ApiClient } from '@muster/core/api/endpoint';
 import type { LocalDate } from '@muster/core/lib/dates';
 import {
   LOG_PAGE_SIZE,
@@ -9,7 +10,21 @@ import type { AppThunk } from '../../store/types';
 import { hasErrorCode } from '../../sync/request-error';
 import { serverApi } from '../../sync/server-api';
 
-type PageCursor = { beforeDate: LocalDate; beforeId: string } | null;
+interface PageCursor {
+  beforeDate: LocalDate;
+  beforeId?: string;
+}
+
+interface LogPage {
+  items: LogRecord[];
+  nextCursor: PageCursor | undefined;
+}
+
+async function fetchLogPage(api: ApiClient, cursor: PageCursor): Promise<LogPage> {
+  const { items } = await api.request(listLogSummariesEndpoint, { query: cursor });
+  const lastLog = items[LOG_PAGE_SIZE - 1];
+  return { items, nextCursor: lastLog && { beforeDate: lastLog.date, beforeId: lastLog.id } };
+}
 
 const historyApi = serverApi.injectEndpoints({
   endpoints: (build) => ({
@@ -24,18 +39,12 @@ const historyApi = serverApi.injectEndpoints({
         }),
     }),
     /** The logs dated before the argument, newest first. */
-    listOlderLogs: build.infiniteQuery<{ items: LogRecord[] }, LocalDate, PageCursor>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam({ items }) {
-          const lastLog = items[LOG_PAGE_SIZE - 1];
-          return lastLog && { beforeDate: lastLog.date, beforeId: lastLog.id };
-        },
-      },
+    listOlderLogs: build.infiniteQuery<LogPage, LocalDate, PageCursor | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.nextCursor },
       query:
         ({ queryArg, pageParam }) =>
         (api) =>
-          api.request(listLogSummariesEndpoint, { query: pageParam ?? { beforeDate: queryArg } }),
+          fetchLogPage(api, pageParam ?? { beforeDate: queryArg }),
     }),
   }),
 });

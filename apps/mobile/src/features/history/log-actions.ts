@@ -3,17 +3,19 @@ import type { Benchmark } from '@muster/core/training/benchmark';
 import type { LogContent } from '@muster/core/training/log';
 import type { LogSummary } from '@muster/core/training/log-record';
 import { shallowEqual } from 'react-redux';
-import type { AppThunk } from '../../store/types';
+import type { RootState } from '../../store/types';
 import { deleteLog, deleteRecords, saveLog, saveRecords, type SaveThunk } from '../../sync/writes';
 import { removeOlderLog } from './history-api';
-import { selectLogBenchmark } from './selectors';
+import { selectLog, selectLogBenchmark } from './selectors';
 
-/** The log's write follows and flushes the same storage key, so its result covers this one. */
-function queueBenchmark(benchmark: Benchmark): AppThunk {
-  return (dispatch, getState) => {
-    if (shallowEqual(benchmark, selectLogBenchmark(getState(), benchmark.id))) return;
-    void dispatch(saveRecords('benchmarks', [benchmark]));
-  };
+/** An edit that leaves the result alone must not undo a change made to the benchmark itself. */
+function isResultUnchanged(state: RootState, benchmark: Benchmark): boolean {
+  const versions = selectLog(state, benchmark.id)?.versions;
+  return (
+    versions?.every((version) =>
+      shallowEqual(buildLogBenchmark(benchmark.id, version), benchmark),
+    ) ?? false
+  );
 }
 
 /**
@@ -25,9 +27,12 @@ export function saveLogWithBenchmark(
   content: LogContent,
   replaces: readonly string[] = [],
 ): SaveThunk {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const benchmark = buildLogBenchmark(logId, content);
-    if (benchmark) dispatch(queueBenchmark(benchmark));
+    if (benchmark && !isResultUnchanged(getState(), benchmark)) {
+      // The log's write flushes the same storage key, so its result covers this one.
+      void dispatch(saveRecords('benchmarks', [benchmark]));
+    }
     return dispatch(saveLog(logId, content, replaces));
   };
 }

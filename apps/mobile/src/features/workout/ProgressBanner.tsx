@@ -1,3 +1,4 @@
+import { calculateProgress } from '@muster/core/player/draft-queries';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../components/theme';
@@ -5,12 +6,11 @@ import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Row } from '../../components/ui/Row';
 import { useAppSelector } from '../../store/hooks';
 import { AdjustmentBadge } from '../daily-workout/AdjustmentBadge';
-import { selectCompletedSetCount, selectOpenDraft, selectPendingSetCount } from './selectors';
+import { selectOpenDraft } from './selectors';
 
 function SetProgressBar() {
-  const completedCount = useAppSelector(selectCompletedSetCount);
-  const totalCount = completedCount + useAppSelector(selectPendingSetCount);
-  return <ProgressBar color="accent" fraction={completedCount / Math.max(1, totalCount)} />;
+  const fraction = useAppSelector((state) => calculateProgress(selectOpenDraft(state)));
+  return <ProgressBar color="accent" fraction={fraction} />;
 }
 
 /** The progress bar and the adjustment, with the app's status banner as `children`. */

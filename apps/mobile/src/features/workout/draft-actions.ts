@@ -20,7 +20,7 @@ function saveDraft(draft: WorkoutDraft | null): SaveThunk {
 export function startWorkout(daily: DailyWorkout): SaveThunk {
   return (dispatch, getState, { ports, persistState }) => {
     if (selectDraft(getState())) return persistState();
-    const draft = createDraft(ports.createUuid(), {
+    const snapshot = {
       date: selectToday(getState()),
       startedAt: ports.getCurrentTime().toISOString(),
       enrollmentId: daily.enrollment.id,
@@ -29,8 +29,9 @@ export function startWorkout(daily: DailyWorkout): SaveThunk {
       suggestedAdjustment: daily.suggestedAdjustment,
       adjustment: daily.adjustment,
       prescription: daily.prescriptions[daily.adjustment],
-    });
-    return dispatch(saveDraft(draft));
+    };
+    const planLabel = `${daily.program.title}, week ${daily.workout.week}`;
+    return dispatch(saveDraft(createDraft({ logId: ports.createUuid(), planLabel, snapshot })));
   };
 }
 

@@ -1,6 +1,4 @@
-import { sumBy } from '@muster/core/lib/math';
 import type { Clock } from '@muster/core/player/clock';
-import { countCompletedSets, countPendingSets } from '@muster/core/player/draft-queries';
 import { indexPreviousSets } from '@muster/core/player/previous-sets';
 import type { WorkoutDraft } from '@muster/core/training/draft';
 import { createSelector } from '@reduxjs/toolkit';
@@ -18,14 +16,6 @@ export function selectOpenDraft(state: RootState): WorkoutDraft {
   const draft = selectDraft(state);
   if (!draft) throw new Error('selectOpenDraft was called without a draft.');
   return draft;
-}
-
-export function selectCompletedSetCount(state: RootState): number {
-  return sumBy(selectOpenDraft(state).exercises, countCompletedSets);
-}
-
-export function selectPendingSetCount(state: RootState): number {
-  return sumBy(selectOpenDraft(state).exercises, countPendingSets);
 }
 
 export function selectClocks(state: RootState): Clock[] {

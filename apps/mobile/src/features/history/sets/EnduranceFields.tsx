@@ -32,7 +32,8 @@ export function EnduranceFields({ label, values, onEdit, hasTimeField }: Enduran
     <Column gap="sm">
       {hasTimeField ? (
         <DurationField
-          label={values.reps ? 'Time without recoveries' : 'Time'}
+          label={`${label} time`}
+          hint={values.reps ? 'All repeats together, without the recoveries.' : undefined}
           unit="seconds"
           value={values.durationSec}
           onChange={(value) => onEdit('durationSec', value)}

@@ -101,7 +101,9 @@ function GroupEditor({ group: { movementName, sets }, canAddSet, onChange }: Gro
       {sets.map((set, index) => (
         <SetEditor
           key={index}
-          label={`${movementName}, set ${index + 1}`}
+          label={
+            isEndurance && sets.length === 1 ? movementName : `${movementName}, set ${index + 1}`
+          }
           set={set}
           fields={fields}
           onEdit={(field, value) => onChange(sets.toSpliced(index, 1, { ...set, [field]: value }))}

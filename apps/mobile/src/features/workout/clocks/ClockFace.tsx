@@ -9,7 +9,7 @@ const MAX_RING_SIZE = 296;
 const RING_WIDTH_FRACTION = 0.76;
 const RING_HEIGHT_FRACTION = 0.4;
 /** Font size as a fraction of the ring's size. "1:02:03" is too wide for the larger one. */
-const TIME_SIZE_FRACTIONS = { minutes: 0.35, hours: 0.26 };
+const TIME_SIZE_FRACTIONS = { minutes: 0.33, hours: 0.26 };
 
 const PERIOD_COLORS: Record<Period['kind'], ColorName> = {
   lead_in: 'amber',

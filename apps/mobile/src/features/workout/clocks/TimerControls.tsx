@@ -1,6 +1,7 @@
 import {
   endPeriod,
   getCurrentPeriod,
+  getNextPeriod,
   pauseClock,
   resumeClock,
   rewindPeriod,
@@ -16,6 +17,7 @@ import { Button } from '../../../components/ui/Button';
 import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { Icon, type IconName } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
+import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useUpdateDraft } from '../use-update-draft';
 import { useCurrentClock } from './use-clock';
@@ -33,8 +35,11 @@ function SkipButton({
   onPress: () => void;
 }) {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.skipButton}>
-      <Icon name={icon} size={22} />
+    <Touchable onPress={onPress} style={styles.skipButton}>
+      <Icon name={icon} />
+      <Text variant="small" color="muted" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -43,6 +48,7 @@ export function TimerControls({ timer }: { timer: Timer }) {
   const updateDraft = useUpdateDraft();
   const clock = useCurrentClock(timer.clock);
   const [isConfirmingRestart, setIsConfirmingRestart] = useState(false);
+  const isLastPeriod = getNextPeriod(clock) === undefined;
   const needsConfirmation = clock.periodElapsedMs > MAX_UNCONFIRMED_RESTART_MS;
 
   function applyOperation(operation: typeof pauseClock) {
@@ -58,7 +64,7 @@ export function TimerControls({ timer }: { timer: Timer }) {
     <Row align="stretch">
       <SkipButton
         icon="play-skip-back"
-        label="Previous step"
+        label="Previous"
         onPress={needsConfirmation ? () => setIsConfirmingRestart(true) : rewindClock}
       />
       {getCurrentPeriod(clock) ? (
@@ -71,8 +77,8 @@ export function TimerControls({ timer }: { timer: Timer }) {
             onPress={() => applyOperation(clock.isRunning ? pauseClock : resumeClock)}
           />
           <SkipButton
-            icon="play-skip-forward"
-            label="Next step"
+            icon={isLastPeriod ? 'stop' : 'play-skip-forward'}
+            label={isLastPeriod ? 'End' : 'Next'}
             onPress={() => applyOperation(endPeriod)}
           />
         </>

@@ -40,7 +40,9 @@ export function ExerciseCard({
         isExpanded={isExpanded}
       />
       {isExpanded && exercise.step.notes ? (
-        <Text variant="small">{exercise.step.notes}</Text>
+        <Text variant="small" style={styles.notes}>
+          {exercise.step.notes}
+        </Text>
       ) : null}
       {isExpanded ? <Body exercise={exercise} isMain={isMain} isActive={isActive} /> : null}
       <ExerciseMaxOffer exercise={exercise} />
@@ -51,7 +53,6 @@ export function ExerciseCard({
 const styles = StyleSheet.create({
   // The rows are touch targets with their own margins, so there is less padding than in `Card`.
   card: {
-    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderWidth: 1,
@@ -59,4 +60,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  notes: { paddingBottom: spacing.xs },
 });

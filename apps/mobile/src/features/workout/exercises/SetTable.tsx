@@ -1,9 +1,10 @@
-import { formatCompactSet } from '@muster/core/history/log-format';
+import { collapseEqualSets, formatCompactSet } from '@muster/core/history/log-format';
 import { isSetCompleted } from '@muster/core/player/draft-queries';
 import { listStepFields } from '@muster/core/player/step-fields';
 import type { Exercise } from '@muster/core/training/draft';
 import type { SetField } from '@muster/core/training/log';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../../../components/theme';
 import { Column } from '../../../components/ui/Column';
 import { Divider } from '../../../components/ui/Divider';
 import { Row } from '../../../components/ui/Row';
@@ -29,7 +30,7 @@ function HeadingRow({
 }) {
   const units = useAppSelector(selectUnits);
   return (
-    <Row aria-hidden gap="xs">
+    <Row aria-hidden gap="xs" style={styles.headings}>
       <ColumnHeading label="Set" style={columnStyles.number} />
       {hasPreviousColumn ? <ColumnHeading label="Last time" style={columnStyles.previous} /> : null}
       {fields.map((field) => (
@@ -81,7 +82,7 @@ export function SetTable({ exercise, isMain, isActive }: ExerciseBodyProps) {
         ))}
         {previousSets && !hasPreviousColumn ? (
           <Text variant="small" color="muted">
-            {`Last time: ${previousSets.map((set) => formatCompactSet(set, units)).join(', ')}`}
+            {`Last time: ${collapseEqualSets(previousSets.map((set) => formatCompactSet(set, units))).join(', ')}`}
           </Text>
         ) : null}
         <Divider />
@@ -90,3 +91,5 @@ export function SetTable({ exercise, isMain, isActive }: ExerciseBodyProps) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ headings: { paddingTop: spacing.xs } });
