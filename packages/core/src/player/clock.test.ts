@@ -1,6 +1,7 @@
 import { START_MS, getInstantMs } from '@muster/test/workouts';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { sortBy } from '../lib/arrays';
 import {
   advanceClock,
   endPeriod,
@@ -54,9 +55,7 @@ test('a clock reads the same whether or not it was advanced in between', () => {
   );
   fc.assert(
     fc.property(settingsArbitrary, fc.array(fc.nat(900_000)), (settings, offsetsMs) => {
-      const instantsMs = offsetsMs
-        .toSorted((left, right) => left - right)
-        .map((offsetMs) => START_MS + offsetMs);
+      const instantsMs = sortBy(offsetsMs, Number).map((offsetMs) => START_MS + offsetMs);
       const clock = createClock(settings);
 
       const stepped = instantsMs.reduce(advanceClock, clock);

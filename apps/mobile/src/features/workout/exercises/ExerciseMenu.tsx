@@ -24,6 +24,16 @@ function MenuSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => v
     onClose();
   }
 
+  if (isSwapping) {
+    return (
+      <Sheet title={`Swap ${step.movementName}`} onClose={onClose}>
+        <MovementPicker
+          movements={listReplacements(step, movements)}
+          onPick={(movement) => applyChange((draft) => swapExercise(draft, id, movement, athlete))}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={step.movementName} onClose={onClose}>
       <ListRow
@@ -46,14 +56,6 @@ function MenuSheet({ exercise, onClose }: { exercise: Exercise; onClose: () => v
         subtitle="Tap it later to come back to it."
         onPress={() => applyChange((draft) => skipExercise(draft, id))}
       />
-      {isSwapping ? (
-        <MovementPicker
-          title={`Swap ${step.movementName}`}
-          movements={listReplacements(step, movements)}
-          onPick={(movement) => applyChange((draft) => swapExercise(draft, id, movement, athlete))}
-          onClose={() => setIsSwapping(false)}
-        />
-      ) : null}
     </Sheet>
   );
 }

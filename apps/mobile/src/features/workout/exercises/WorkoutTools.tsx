@@ -1,7 +1,9 @@
+import type { Movement } from '@muster/core/catalogue/movement';
 import { addExercise } from '@muster/core/player/draft-exercises';
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Row';
+import { Sheet } from '../../../components/ui/Sheet';
 import { useAppSelector } from '../../../store/hooks';
 import { selectAthleteContext } from '../../daily-workout/selectors';
 import { selectMovements } from '../../programs/catalogue-slice';
@@ -16,18 +18,20 @@ export function WorkoutTools() {
   const [openSheet, setOpenSheet] = useState<'movement' | 'clock' | null>(null);
   const closeSheet = () => setOpenSheet(null);
 
+  function addMovement(movement: Movement) {
+    updateDraft((draft) => addExercise(draft, movement, athlete));
+    closeSheet();
+  }
+
   return (
     <Row>
       <Button fill icon="add" label="Add movement" onPress={() => setOpenSheet('movement')} />
       <Button icon="timer-outline" label="Clocks" onPress={() => setOpenSheet('clock')} />
       {openSheet === 'clock' ? <ClockSheet onClose={closeSheet} /> : null}
       {openSheet === 'movement' ? (
-        <MovementPicker
-          title="Add a movement"
-          movements={movements}
-          onPick={(movement) => updateDraft((draft) => addExercise(draft, movement, athlete))}
-          onClose={closeSheet}
-        />
+        <Sheet title="Add a movement" onClose={closeSheet}>
+          <MovementPicker movements={movements} onPick={addMovement} />
+        </Sheet>
       ) : null}
     </Row>
   );
