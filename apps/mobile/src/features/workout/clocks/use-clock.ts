@@ -2,21 +2,30 @@ import { advanceClock, type Clock } from '@muster/core/player/clock';
 import { useSyncExternalStore } from 'react';
 import { usePorts } from '../../../session/context';
 
+/** Calls `onChange` each time `getElapsedMs` passes a whole second. Returns a function that stops it. */
+function subscribeToSeconds(getElapsedMs: () => number, onChange: () => void): () => void {
+  let timeoutId: ReturnType<typeof setTimeout>;
+
+  function scheduleNextSecond() {
+    const delayMs = 1000 - (getElapsedMs() % 1000);
+    timeoutId = setTimeout(() => {
+      scheduleNextSecond();
+      onChange();
+    }, delayMs);
+  }
+
+  scheduleNextSecond();
+  return () => clearTimeout(timeoutId);
+}
+
 /** Whole seconds since `originMs`, never negative. The component renders once for each. */
 export function useElapsedSec(originMs: number): number {
   const { getCurrentTime } = usePorts();
   const getElapsedMs = () => Math.max(0, getCurrentTime().getTime() - originMs);
-
-  function subscribe(onChange: () => void) {
-    const getDelayMs = () => 1000 - (getElapsedMs() % 1000);
-    let timeoutId = setTimeout(function handleTimeout() {
-      timeoutId = setTimeout(handleTimeout, getDelayMs());
-      onChange();
-    }, getDelayMs());
-    return () => clearTimeout(timeoutId);
-  }
-
-  return useSyncExternalStore(subscribe, () => Math.floor(getElapsedMs() / 1000));
+  return useSyncExternalStore(
+    (onChange) => subscribeToSeconds(getElapsedMs, onChange),
+    () => Math.floor(getElapsedMs() / 1000),
+  );
 }
 
 /** The state of `storedClock` at the current second. */

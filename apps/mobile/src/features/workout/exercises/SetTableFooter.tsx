@@ -12,10 +12,18 @@ import { useUpdateDraft } from '../use-update-draft';
 import { ExerciseMenu } from './ExerciseMenu';
 import { useExerciseClock } from './use-exercise-clock';
 
+function Plates({ loadKg }: { loadKg: number }) {
+  const units = useAppSelector(selectUnits);
+  return (
+    <Text variant="small" color="muted">
+      {formatPlatesPerSide(loadKg, units)}
+    </Text>
+  );
+}
+
 export function SetTableFooter({ exercise }: { exercise: Exercise }) {
   const { id, step, sets } = exercise;
   const updateDraft = useUpdateDraft();
-  const units = useAppSelector(selectUnits);
   const clockAction = useExerciseClock(id);
   const isPending = hasPendingSets(exercise);
   const nextLoadKg = sets.find((set) => !isSetCompleted(set))?.values.loadKg;
@@ -23,11 +31,7 @@ export function SetTableFooter({ exercise }: { exercise: Exercise }) {
   return (
     <Row gap="xs">
       <Column fill align="flex-start">
-        {step.movementKind === 'barbell' && nextLoadKg ? (
-          <Text variant="small" color="muted">
-            {formatPlatesPerSide(nextLoadKg, units)}
-          </Text>
-        ) : null}
+        {step.movementKind === 'barbell' && nextLoadKg ? <Plates loadKg={nextLoadKg} /> : null}
         {step.durationSec !== undefined && isPending ? <TextButton {...clockAction} /> : null}
       </Column>
       <TextButton
