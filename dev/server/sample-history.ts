@@ -63,6 +63,7 @@ function createSampleLog(date: LocalDate): LogContent | null {
     isEndurance: true,
     durationSec: durationMin * 60,
     distanceM: durationMin * metresPerMinute,
+    gainM: roundHalfUp(outing.gainM * getVolumeFactor(date)),
   };
   return { ...common, title: `Easy ${kind}`, kind, sessionRpe: 4, sets: [set] };
 }

@@ -131,7 +131,7 @@ test.describe('with a week of low HRV', () => {
     // 600 in the last week, against 1,200 / 4.
     const notice = getButton(page, /^Fatigue is building/);
     await expect(notice).toContainText('Your load is 2 times your usual week.');
-    await expect(notice).toContainText('HRV averages 45 ms, below your 56–64.');
+    await expect(notice).toContainText('HRV averages 45 ms, below your usual 56–64.');
     await expect(notice).toContainText('take the next two days easy');
     await expectAccessible(page);
     await notice.click();

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { addDays, formatDate } from '@muster/core/lib/dates';
 import type { Locator, Page } from '@playwright/test';
-import dayjs from 'dayjs';
-import type { Athlete } from '../../support/athlete';
+import { getToday, type Athlete } from '../../support/athlete';
 import { expect } from '../../support/browser-test';
 import { createLogVersion } from '../../support/records';
 
 export function formatDaysAgo(dayCount: number, template = 'YYYY-MM-DD') {
-  return dayjs().subtract(dayCount, 'day').format(template);
+  return formatDate(addDays(getToday(), -dayCount), template);
 }
 
 export async function putItems(athlete: Athlete, path: string, items: unknown[]) {

@@ -11,7 +11,7 @@ interface AdherenceInputs {
   today: LocalDate;
 }
 
-export interface Adherence extends DateRange {
+interface Adherence extends DateRange {
   doneCount: number;
   plannedCount: number;
 }

@@ -10,7 +10,7 @@ export const MAX_RAISED_RATIO = 1.5;
 /** With a shorter history, the usual week is mostly the week being compared with it. */
 export const MIN_LOAD_HISTORY_DAYS = 14;
 
-export type LoadLevel = 'light' | 'steady' | 'raised' | 'high' | 'unknown';
+type LoadLevel = 'light' | 'steady' | 'raised' | 'high' | 'unknown';
 
 export interface LoadStatus extends Workload {
   /** The last day that counts. */

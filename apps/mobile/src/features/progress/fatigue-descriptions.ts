@@ -7,7 +7,7 @@ export const FATIGUE_TITLE = 'Fatigue is building';
 function describeTrend(name: string, unit: string, trend: BaselineTrend | null): string | null {
   if (!trend?.usualRange) return null;
   const { weekMean, position, usualRange } = trend;
-  return `${name} averages ${weekMean} ${unit}, ${position} your ${usualRange.join('–')}.`;
+  return `${name} averages ${weekMean} ${unit}, ${position} your usual ${usualRange.join('–')}.`;
 }
 
 /** One sentence for each sign that is present. */

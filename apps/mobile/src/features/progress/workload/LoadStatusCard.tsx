@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '@muster/core/lib/capitalize';
 import { formatDate, getTrailingRange } from '@muster/core/lib/dates';
 import {
   MAX_RAISED_RATIO,
@@ -67,7 +68,7 @@ export function LoadStatusCard() {
     <Card testID="load-status" label="Workload" accessory={<Badge label={label} tone={tone} />}>
       <HeadlineFigure
         value={`${formatNumber(load.ratio, 2)}×`}
-        title={describeWorkload(load)}
+        title={capitalizeFirstLetter(describeWorkload(load))}
         subtitle={advice}
       />
       <ZoneBar zones={GAUGE_ZONES} markerFraction={load.ratio / MAX_GAUGE_RATIO} />
