@@ -111,8 +111,8 @@ weeks:
   - phase: base # 3
     deload: true
     days:
-      - { id: emom-3, workout: squat-emom, sets: 3, reps: 5, load: 65%, minutes: 9 min, swings: 12, burpees: 7 }
-      - { id: amrap-3, workout: press-amrap, sets: 3, reps: 5, load: 65%, minutes: 8 min }
+      - { id: emom-3, workout: squat-emom, sets: 2, reps: 5, load: 65%, minutes: 9 min, swings: 12, burpees: 7 }
+      - { id: amrap-3, workout: press-amrap, sets: 2, reps: 5, load: 65%, minutes: 8 min }
       - { id: cap-3, workout: clean-cap, sets: 3, load: 65%, cap: 8 min, rounds: 3 }
       - { id: test-3, workout: test }
   - phase: build # 4

@@ -3,7 +3,7 @@ title: Ruck Base
 category: endurance
 level: beginner
 summary: >-
-  From never having carried a pack to six miles with 30 lb. Distance and weight take turns to
+  From never having carried a pack to six miles (10 km) with 30 lb (14 kg). Distance and weight take turns to
   rise, so that your feet and shoulders keep up with your lungs.
 goals: [selection, endurance, fat_loss, mountain]
 audience: [New to rucking, Recruits, Returning after a break]

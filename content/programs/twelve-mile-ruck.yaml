@@ -3,7 +3,7 @@ title: Twelve-Mile Ruck
 category: endurance
 level: intermediate
 summary: >-
-  Twelve miles in three hours with 35 lb, a common military standard. One long ruck a week does
+  Twelve miles in three hours with 35 lb (16 kg), a common military standard. One long ruck a week does
   the specific work, while heavy legs and easy running make the pace feel slower.
 goals: [selection, endurance]
 audience: [Military, Selection candidates, Ruck events]

@@ -74,13 +74,17 @@ async function readText(file: string): Promise<string> {
 /** Reads a YAML or JSON file. Each error names the file, the line and the cause. */
 export async function openContentFile(file: string): Promise<ContentFile> {
   const lineCounter = new LineCounter();
-  const text = await readText(file);
+  // Text pasted from a web page has no-break spaces, which YAML does not count as white space.
+  const text = (await readText(file)).replaceAll('\u00a0', ' ').replace(/\r\n?/g, '\n');
+  if (text.trim() === '') throw new OperatorError(`${file}: This file is empty.`);
   const document = parseDocument(text, { lineCounter, merge: true, prettyErrors: false });
   const formatLocation = (offset: number) => `${file}:${lineCounter.linePos(offset).line}`;
 
   const syntaxError = findSyntaxError(document);
   if (syntaxError) {
-    throw new OperatorError(`${formatLocation(syntaxError.offset)}: ${syntaxError.message}`);
+    throw new OperatorError(
+      `${formatLocation(syntaxError.offset)}: Invalid YAML or JSON: ${syntaxError.message}`,
+    );
   }
 
   function formatProblem(keyPath: KeyPath, cause: string): string {

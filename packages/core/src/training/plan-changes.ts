@@ -133,7 +133,10 @@ export function findStepBack(schedule: Schedule, inputs: ScheduleInputs): StepBa
     (date) => date && countDaysBetween(date, today) < MIN_BREAK_DAYS,
   );
   if (breakDayCount < MIN_BREAK_DAYS || hasRecentAnswer) return null;
-  return { breakDayCount, week: Math.max(1, currentWeek - 1) };
+
+  // With an event date, the break has already dropped workouts, and the athlete stopped at the first.
+  const stoppedWeek = Math.min(currentWeek, schedule.dropped[0]?.week ?? currentWeek);
+  return { breakDayCount, week: Math.max(1, stoppedWeek - 1) };
 }
 
 /** Makes every workout from `week` on due again, skipped ones included. */

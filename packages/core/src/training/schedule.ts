@@ -20,7 +20,8 @@ export interface ScheduledWorkout {
 
 /** How the remaining workouts fit before the event date. */
 export interface EventFit {
-  status: 'fits' | 'weeks_to_spare' | 'too_soon' | 'passed';
+  /** `compressed` fits only by dropping so many workouts that the key ones crowd together. */
+  status: 'fits' | 'compressed' | 'weeks_to_spare' | 'too_soon' | 'passed';
   /** The event date that would need no workout dropped and leave no day spare. */
   idealDate: LocalDate;
 }
@@ -33,6 +34,8 @@ export interface Schedule {
   /** Null without an event date, and once the program is complete. */
   eventFit: EventFit | null;
 }
+
+const MIN_COMPRESSED_DROP_COUNT = 4;
 
 /** A key workout or a test stays due after a recovery session was done in its place. */
 function isCompletedByLog(workout: PlannedWorkout, log: ScheduleLog, { restartPoint }: Enrollment) {
@@ -115,13 +118,14 @@ function scheduleWorkouts(workouts: readonly PlannedWorkout[], inputs: ScheduleI
 
   const retained = preparation.filter((workout) => !dropped.includes(workout));
   const hasWeeksToSpare = eventDate > addDays(idealDate, DAYS_PER_WEEK);
+  const status = dropped.length >= MIN_COMPRESSED_DROP_COUNT ? 'compressed' : 'fits';
   return {
     upcoming: [
       ...assignDates(retained, preparationDates, chosenId),
       { workout: lastWorkout, date: eventDate },
     ],
     dropped,
-    eventFit: { status: hasWeeksToSpare ? 'weeks_to_spare' : 'fits', idealDate },
+    eventFit: { status: hasWeeksToSpare ? 'weeks_to_spare' : status, idealDate },
   };
 }
 

@@ -13,6 +13,8 @@ import { listWorkingSteps } from './reduction';
 const SECONDS_PER_REP = 4;
 const DEFAULT_SET_DURATION_SEC = 45;
 const DEFAULT_REST_SEC = 20;
+/** The light sets that lead up to a load set from a max. */
+const WORK_UP_DURATION_SEC = 240;
 const WALKING_PACE_SEC_PER_KM = 720;
 /** Naismith's rule: one hour for every 600 m climbed. */
 const SECONDS_PER_METRE_CLIMBED = 6;
@@ -47,7 +49,9 @@ export function estimateSetDuration(step: PrescribedStep): number {
 function estimateStepDuration(step: PrescribedStep): number {
   if (step.kind === 'steady') return estimateSetDuration(step);
   const sideCount = step.kind === 'sets' && step.isPerSide ? 2 : 1;
-  return step.sets * (estimateSetDuration(step) * sideCount + (step.restSec ?? DEFAULT_REST_SEC));
+  const workUpSec = step.kind === 'sets' && step.pctOfMax !== undefined ? WORK_UP_DURATION_SEC : 0;
+  const setSec = estimateSetDuration(step) * sideCount + (step.restSec ?? DEFAULT_REST_SEC);
+  return workUpSec + step.sets * setSec;
 }
 
 function estimateBlockDuration({ clock, steps }: PrescribedBlock): number {

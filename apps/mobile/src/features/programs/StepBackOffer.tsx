@@ -22,11 +22,13 @@ export function StepBackOffer() {
     <Card label="Back after a break">
       <Text>
         {`You have logged no training for ${stepBack.breakDayCount} days. Repeating from week ${stepBack.week} eases you back in, and your history stays.`}
-        {enrollment.eventDate ? ' You may then need a later event date.' : ''}
+        {enrollment.eventDate
+          ? ' Move your event date too if you can, or more workouts will be left out.'
+          : ''}
       </Text>
       <Row>
-        <Button fill label={`Step back to week ${stepBack.week}`} onPress={acceptOffer} />
-        <Button variant="plain" label="Carry on" onPress={declineOffer} />
+        <Button fill label="Step back" onPress={acceptOffer} />
+        <Button fill label="Carry on" onPress={declineOffer} />
       </Row>
     </Card>
   );

@@ -43,12 +43,12 @@ export const WEEKDAYS = [
   'Friday',
   'Saturday',
   'Sunday',
-].map((name, index) => ({ weekday: index + 1, name, shortName: name.slice(0, 3) }));
+].map((name, index) => ({ weekday: index + 1, name }));
 
 /** "Mon, Thu and Sat". */
 export function formatWeekdays(weekdays: readonly number[]): string {
   const selected = WEEKDAYS.filter(({ weekday }) => weekdays.includes(weekday));
-  return formatList(selected.map(({ shortName }) => shortName));
+  return formatList(selected.map(({ name }) => name.slice(0, 3)));
 }
 
 /** "Sat 27 Feb". */

@@ -28,51 +28,65 @@ function buildGapFigure(gapSec: number, { distanceM }: GoalEvent, units: UnitSys
     : { label: 'In hand', value, unit, color: 'green' };
 }
 
-function listFigures(progress: GoalProgress | undefined, goalEvent: GoalEvent, units: UnitSystem) {
-  const figures: GoalFigure[] = [
-    { label: 'Last test', value: progress ? formatClock(progress.lastTest.valueSec) : '–' },
-  ];
-  if (goalEvent.standardSec) {
-    figures.push(
-      { label: 'Standard', value: formatClock(goalEvent.standardSec) },
-      progress?.gapSec === undefined
-        ? { label: 'To find', value: '–' }
-        : buildGapFigure(progress.gapSec, goalEvent, units),
-    );
-  } else if (progress?.projectedSec) {
-    figures.push({ label: 'Predicted', value: formatClock(progress.projectedSec) });
-  }
-  return figures;
+/** True when the event time is extrapolated from a shorter test. */
+function isProjected({ lastTest, projectedSec }: GoalProgress): boolean {
+  return projectedSec !== undefined && Math.round(projectedSec) !== lastTest.valueSec;
 }
 
-function describeProgress(progress: GoalProgress | undefined): string {
-  if (!progress) return 'Your first test will show where you stand.';
-  const { lastTest, projectedSec, gapSec } = progress;
-  const source = `${lastTest.name}, ${formatDate(lastTest.date)}.`;
-  if (gapSec === undefined || !projectedSec || Math.round(projectedSec) <= lastTest.valueSec)
-    return source;
-  return `${source} That pace gives ${formatClock(projectedSec)}, but the event is harder, so build a margin.`;
+function buildTestFigure(progress: GoalProgress | undefined): GoalFigure {
+  if (!progress) return { label: 'Last test', value: '–' };
+  const { lastTest, projectedSec = lastTest.valueSec } = progress;
+  const projectionLabel = lastTest.kind === 'run' ? 'Predicted' : 'At test pace';
+  return {
+    label: isProjected(progress) ? projectionLabel : 'Last test',
+    value: formatClock(projectedSec),
+  };
+}
+
+function listFigures(
+  { program, schedule, inputs }: ActivePlan,
+  progress: GoalProgress | undefined,
+  units: UnitSystem,
+): GoalFigure[] {
+  const { goalEvent } = program;
+  if (!goalEvent?.standardSec) {
+    return [
+      { label: 'Done', value: String(listCompletedWorkouts(inputs).length) },
+      { label: 'To go', value: String(schedule.upcoming.length) },
+      ...(progress ? [buildTestFigure(progress)] : []),
+    ];
+  }
+  return [
+    buildTestFigure(progress),
+    { label: 'Standard', value: formatClock(goalEvent.standardSec) },
+    progress?.gapSec === undefined
+      ? { label: 'To find', value: '–' }
+      : buildGapFigure(progress.gapSec, goalEvent, units),
+  ];
+}
+
+function describeLastTest(progress: GoalProgress): string {
+  const { name, valueSec, date } = progress.lastTest;
+  const needsMargin = progress.gapSec !== undefined && isProjected(progress);
+  const advice = needsMargin ? ' The event is harder, so build a margin.' : '';
+  return `Last test: ${name} in ${formatClock(valueSec)} on ${formatDate(date)}.${advice}`;
 }
 
 /** The goal event, the days to it, and the gap from the last test to the standard. */
-export function GoalCard({
-  plan: { program, enrollment, schedule, inputs },
-}: {
-  plan: ActivePlan;
-}) {
+export function GoalCard({ plan }: { plan: ActivePlan }) {
+  const { program, enrollment, schedule, inputs } = plan;
   const units = useAppSelector(selectUnits);
   const progress = findGoalProgress(program, useAppSelector(selectBenchmarks));
   const { goalEvent } = program;
   const endDate = enrollment.eventDate ?? schedule.upcoming.at(-1)?.date ?? inputs.today;
   const dayCount = countDaysBetween(inputs.today, endDate);
-  const doneCount = listCompletedWorkouts(inputs).length;
 
   return (
     <Card
       testID="goal-card"
       label={joinDetails(
         goalEvent ? formatGoalEvent(goalEvent, units) : 'Final test',
-        formatDate(endDate, 'D MMMM'),
+        formatDate(endDate),
       )}
       accessory={
         dayCount >= 0 ? (
@@ -81,24 +95,12 @@ export function GoalCard({
       }
       gap="sm"
     >
-      {goalEvent ? (
-        <>
-          <FigureRow figures={listFigures(progress, goalEvent, units)} />
-          <Text variant="small" color="muted">
-            {describeProgress(progress)}
-          </Text>
-        </>
-      ) : (
-        <FigureRow
-          figures={[
-            { label: 'Workouts done', value: String(doneCount) },
-            { label: 'To go', value: String(schedule.upcoming.length) },
-            ...(progress
-              ? [{ label: progress.lastTest.name, value: formatClock(progress.lastTest.valueSec) }]
-              : []),
-          ]}
-        />
-      )}
+      <FigureRow figures={listFigures(plan, progress, units)} />
+      {progress || goalEvent ? (
+        <Text variant="small" color="muted">
+          {progress ? describeLastTest(progress) : 'Your first test will show where you stand.'}
+        </Text>
+      ) : null}
     </Card>
   );
 }

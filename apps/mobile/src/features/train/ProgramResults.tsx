@@ -5,7 +5,7 @@ import { sumBy } from '@muster/core/lib/math';
 import type { Enrollment } from '@muster/core/training/enrollment';
 import { getEnrollmentRange } from '@muster/core/training/program-results';
 import { formatNumber } from '@muster/core/units/format';
-import { DISTANCE_UNITS } from '@muster/core/units/units';
+import { DISTANCE_UNITS, type UnitSystem } from '@muster/core/units/units';
 import type { ReactNode } from 'react';
 import { Card } from '../../components/ui/Card';
 import { FigureRow } from '../../components/ui/FigureRow';
@@ -13,7 +13,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Text } from '../../components/ui/Text';
 import { selectToday } from '../../store/app-slice';
 import { useAppSelector } from '../../store/hooks';
-import { selectLogs, selectUnits } from '../../sync/selectors';
+import { selectLogs, selectUnits, type LocalLog } from '../../sync/selectors';
 import { ProgramCard } from '../programs/ProgramCard';
 import { selectRankedPrograms } from '../programs/selectors';
 import { ComparisonCard } from './ComparisonCard';
@@ -27,13 +27,24 @@ interface ProgramResultsProps {
   children?: ReactNode;
 }
 
+function listTotals(logs: readonly LocalLog[], units: UnitSystem) {
+  const { factor, symbol } = DISTANCE_UNITS[units];
+  const distanceM = sumBy(logs, (log) => log.distanceM);
+  return [
+    { label: 'Workouts', value: String(logs.length) },
+    { label: 'Time', value: formatNumber(sumBy(logs, (log) => log.durationMin) / 60), unit: 'h' },
+    distanceM > 0
+      ? { label: 'Distance', value: formatNumber(distanceM / factor), unit: symbol }
+      : { label: 'Sets', value: formatNumber(sumBy(logs, (log) => log.setCount)) },
+  ];
+}
+
 export function ProgramResults({ program, enrollment, children }: ProgramResultsProps) {
   const today = useAppSelector(selectToday);
-  const distanceUnit = DISTANCE_UNITS[useAppSelector(selectUnits)];
+  const units = useAppSelector(selectUnits);
   const logs = useAppSelector(selectLogs).filter((log) => log.enrollmentId === enrollment.id);
   const suggestions = filterNextPrograms(useAppSelector(selectRankedPrograms), program);
   const range = getEnrollmentRange(enrollment, today);
-  const distanceM = sumBy(logs, (log) => log.distanceM);
 
   return (
     <>
@@ -43,30 +54,14 @@ export function ProgramResults({ program, enrollment, children }: ProgramResults
           title={`${program.title} is done`}
           subtitle={`${formatDate(range.from)} to ${formatDate(range.to, 'D MMM YYYY')}`}
         />
-        {logs.length > 0 ? (
-          <FigureRow
-            figures={[
-              { label: 'Workouts', value: String(logs.length) },
-              {
-                label: 'Time',
-                value: formatNumber(sumBy(logs, (log) => log.durationMin) / 60),
-                unit: 'h',
-              },
-              {
-                label: 'Distance',
-                value: formatNumber(distanceM / distanceUnit.factor),
-                unit: distanceUnit.symbol,
-              },
-            ]}
-          />
-        ) : null}
+        {logs.length > 0 ? <FigureRow figures={listTotals(logs, units)} /> : null}
         {children}
       </Card>
       <ComparisonCard program={program} range={range} />
       <Card label="What next" gap="sm">
         <Text>
-          Take an easy week first. Then repeat this program with your new numbers, or build on it
-          with another.
+          Take an easy week first. Then build on it with one of these, or start it again from
+          Programs with your new numbers.
         </Text>
       </Card>
       {suggestions.slice(0, SUGGESTION_COUNT).map((suggestion, index) => (

@@ -28,14 +28,19 @@ function describeMisfit({ status, idealDate }: EventFit, droppedCount: number) {
     case 'weeks_to_spare':
       return {
         title: 'Time to spare',
-        message: `You will be ready on ${date}, more than a week early, and a taper does not keep. Move the date, or do a shorter program first.`,
+        message: `You will be ready on ${date}, more than a week early, and a taper does not keep. Move the date, or do a shorter program first and start this one later.`,
+      };
+    case 'compressed':
+      return {
+        title: `${droppedCount} workouts left out`,
+        message:
+          'Key workouts, tests and the taper all stay, so hard days come closer together than this program intends. A later date is better if you have the choice.',
       };
     case 'fits':
       if (droppedCount === 0) return null;
       return {
         title: `${formatCount(droppedCount, 'workout')} left out`,
-        message:
-          'That gets you to your event on time. Key workouts, tests and the taper all stay, so they come closer together.',
+        message: 'That gets you to your event on time. Key workouts, tests and the taper all stay.',
       };
   }
 }

@@ -1,5 +1,6 @@
 import { countWeeksNeeded, type Program } from '@muster/core/catalogue/program';
 import { formatCount } from '@muster/core/lib/text';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
 import { Notice } from '../../../components/ui/Notice';
@@ -33,12 +34,12 @@ export function WeekdaysField({ program, value, onChange, errorMessage }: Weekda
         hint={`Choose up to ${program.daysPerWeek}. It is written for ${formatWeekdays(program.suggestedWeekdays)}.`}
         errorMessage={errorMessage}
       >
-        <Row role="group" aria-label="Training days" wrap>
-          {WEEKDAYS.map(({ weekday, name, shortName }) => (
+        <Row role="group" aria-label="Training days" wrap style={styles.weekdays}>
+          {WEEKDAYS.map(({ weekday, name }) => (
             <Chip
               key={weekday}
               role="checkbox"
-              label={shortName}
+              label={name.slice(0, 2)}
               accessibilityLabel={name}
               isSelected={value.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
@@ -50,3 +51,6 @@ export function WeekdaysField({ program, value, onChange, errorMessage }: Weekda
     </>
   );
 }
+
+// Seven touch targets fit across a card on most phones only with this narrow gap.
+const styles = StyleSheet.create({ weekdays: { gap: 2 } });
