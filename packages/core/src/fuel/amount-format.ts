@@ -6,8 +6,8 @@ import type { Amount } from './ingredient';
 const GRAMS_PER_OUNCE = 28.349523125;
 const OUNCES_PER_POUND = 16;
 const MILLILITRES_PER_US_FLUID_OUNCE = 29.5735295625;
-/** Smaller amounts stay metric, because tenths of an ounce are too coarse for them. */
-const MIN_CONVERTED_QUANTITY = 10;
+/** Whole grams and tenths of an ounce are too coarse for a smaller quantity. */
+const MIN_ROUNDED_QUANTITY = 10;
 const FRACTIONS_BY_HUNDREDTHS: Record<number, string> = {
   25: '¼',
   33: '⅓',
@@ -15,6 +15,10 @@ const FRACTIONS_BY_HUNDREDTHS: Record<number, string> = {
   67: '⅔',
   75: '¾',
 };
+
+function isMetricUnit(unit: string | null) {
+  return unit === 'g' || unit === 'ml';
+}
 
 /** 1.5 is "1½". A value with no common fraction keeps its decimals. */
 function formatFraction(value: number): string {
@@ -32,11 +36,16 @@ function formatImperial(qty: number, unit: 'g' | 'ml'): string {
     : `${formatNumber(ounces / OUNCES_PER_POUND, 1)} lb`;
 }
 
-/** Only grams and millilitres are converted for `imperial`. */
-export function formatAmount({ qty, unit }: Amount, units: UnitSystem): string {
+/** Formats `qty` to two decimal places, in its own unit. */
+export function formatExactAmount({ qty, unit }: Amount): string {
   if (qty === null) return 'as needed';
   if (unit === null) return formatFraction(qty);
-  if (unit !== 'g' && unit !== 'ml') return `${formatFraction(qty)} ${unit}`;
-  if (qty < MIN_CONVERTED_QUANTITY) return `${formatNumber(qty, 2)} ${unit}`;
+  return `${isMetricUnit(unit) ? formatNumber(qty, 2) : formatFraction(qty)} ${unit}`;
+}
+
+/** Rounds grams and millilitres, or converts them for `imperial`. Other units are left as they are. */
+export function formatAmount({ qty, unit }: Amount, units: UnitSystem): string {
+  if (qty === null || qty < MIN_ROUNDED_QUANTITY || !isMetricUnit(unit))
+    return formatExactAmount({ qty, unit });
   return units === 'imperial' ? formatImperial(qty, unit) : `${formatNumber(qty)} ${unit}`;
 }

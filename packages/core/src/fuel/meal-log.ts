@@ -61,6 +61,13 @@ export const manualMealSchema = z
     return { name, ...grams, kcal: kcal ?? roundHalfUp(calculateKcal(grams)) };
   })
   .pipe(macrosSchema.extend({ name: z.string() }));
+export type ManualMealValues = z.input<typeof manualMealSchema>;
+
+/** Leaves derived calories blank, so that they follow an edit of the macros. */
+export function getManualMealValues({ name, kcal, proteinG, carbG, fatG }: Meal): ManualMealValues {
+  const grams = { proteinG, carbG, fatG };
+  return { name, ...grams, kcal: kcal === roundHalfUp(calculateKcal(grams)) ? null : kcal };
+}
 
 /** One serving of `recipe`. */
 export function createRecipeMeal({ id, title, kcal, proteinG, carbG, fatG }: Recipe): Meal {

@@ -17,7 +17,7 @@ function RecipesSection() {
 const SECTIONS = [
   { value: 'meals', label: 'Meals', title: 'Meals and targets', Content: MealsSection },
   { value: 'recipes', label: 'Recipes', title: 'Recipes', Content: RecipesSection },
-  { value: 'plan', label: 'Meal plan', title: 'Meal plan', Content: PlanSection },
+  { value: 'plan', label: 'Plan', title: 'Meal plan', Content: PlanSection },
   { value: 'shopping', label: 'Shopping', title: 'Shopping list', Content: ShoppingSection },
 ] as const;
 

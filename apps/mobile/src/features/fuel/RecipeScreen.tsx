@@ -8,6 +8,7 @@ import { goBack } from '../../components/navigation';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Column';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
@@ -34,11 +35,8 @@ function RecipeDetail({ recipe, initialServings }: { recipe: Recipe; initialServ
 
   return (
     <Screen
-      eyebrow={joinDetails(
-        RECIPE_CATEGORIES[recipe.category].label,
-        formatDuration(recipe.durationMin * 60),
-      )}
-      title={recipe.title}
+      eyebrow={joinDetails('Recipe', formatDuration(recipe.durationMin * 60))}
+      title={RECIPE_CATEGORIES[recipe.category].label}
       onBack={goBack}
       action={<FavoriteButton recipeId={recipe.id} />}
       footer={
@@ -49,7 +47,12 @@ function RecipeDetail({ recipe, initialServings }: { recipe: Recipe; initialServ
       }
     >
       <RecipePicture recipe={recipe} variant="banner" />
-      {recipe.summary ? <Text color="muted">{recipe.summary}</Text> : null}
+      <Column gap="xs">
+        <Text role="heading" variant="heading">
+          {recipe.title}
+        </Text>
+        {recipe.summary ? <Text color="muted">{recipe.summary}</Text> : null}
+      </Column>
       <Card
         label="One serving"
         gap="sm"

@@ -1,5 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { manualMealSchema, type Meal } from '@muster/core/fuel/meal-log';
+import {
+  getManualMealValues,
+  manualMealSchema,
+  type ManualMealValues,
+  type Meal,
+} from '@muster/core/fuel/meal-log';
 import { useForm, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { Column } from '../../../components/ui/Column';
@@ -11,12 +16,16 @@ import { useField } from '../../../hooks/use-field';
 import { NUTRIENTS, type Nutrient } from '../nutrients';
 import type { MealSheetProps } from './meal-sheet-props';
 
-type FormValues = z.input<typeof manualMealSchema>;
-
-const BLANK_VALUES: FormValues = { name: '', kcal: null, proteinG: null, carbG: null, fatG: null };
+const BLANK_VALUES: ManualMealValues = {
+  name: '',
+  kcal: null,
+  proteinG: null,
+  carbG: null,
+  fatG: null,
+};
 
 interface GramsFieldProps {
-  control: Control<FormValues, unknown, z.output<typeof manualMealSchema>>;
+  control: Control<ManualMealValues, unknown, z.output<typeof manualMealSchema>>;
   nutrient: Nutrient;
 }
 
@@ -32,7 +41,7 @@ function GramsField({ control, nutrient }: GramsFieldProps) {
 export function ManualMealSheet({ meal, onSave, ...sheet }: MealSheetProps & { meal?: Meal }) {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(manualMealSchema),
-    defaultValues: meal ?? BLANK_VALUES,
+    defaultValues: meal ? getManualMealValues(meal) : BLANK_VALUES,
   });
   const name = useField(control, 'name');
   const kcal = useField(control, 'kcal');

@@ -6,6 +6,7 @@ import { screenContentStyle } from '../../../components/ui/Screen';
 import { useDateParam } from '../../../hooks/use-date-param';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
+import { LogMealButtons } from './LogMealButtons';
 import { MacroSummaryCard } from './MacroSummaryCard';
 import { MealsCard } from './MealsCard';
 import { OlderDay } from './OlderDay';
@@ -17,8 +18,9 @@ function CachedDay({ date }: { date: LocalDate }) {
   const target = useAppSelector((state) => selectTarget(state, date));
   return (
     <>
+      <LogMealButtons date={date} />
       {target ? <MacroSummaryCard date={date} meals={meals} target={target} /> : null}
-      <MealsCard date={date} meals={meals} />
+      <MealsCard meals={meals} />
       <PlannedMealsCard date={date} meals={meals} />
     </>
   );

@@ -12,6 +12,7 @@ import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { Notice } from '../../../components/ui/Notice';
 import { screenContentStyle } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { showFuelSection } from '../navigation';
@@ -48,6 +49,9 @@ function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
         isDisabled={unavailableCount === entries.length}
         onPress={() => void save(rebuildShoppingList(entries), 'Shopping list built')}
       />
+      <Text variant="small" color="muted">
+        The list covers every serving you cook. Daily totals count one serving of each meal.
+      </Text>
     </>
   );
 }

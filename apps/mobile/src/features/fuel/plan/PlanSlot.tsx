@@ -1,9 +1,10 @@
 import type { MealPlanEntry, MealSlot } from '@muster/core/fuel/meal-plan';
 import { formatLongDate, type LocalDate } from '@muster/core/lib/dates';
-import { joinDetails } from '@muster/core/lib/text';
+import { formatCount } from '@muster/core/lib/text';
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../../components/theme';
 import { Column } from '../../../components/ui/Column';
+import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { useAppSelector } from '../../../store/hooks';
@@ -13,11 +14,19 @@ import { SLOT_LABELS } from './slots';
 
 function EntryCell({ entry, onPress }: { entry: MealPlanEntry; onPress: () => void }) {
   const title = useAppSelector((state) => selectRecipeTitle(state, entry.recipeId));
+  const slotLabel = SLOT_LABELS[entry.slot];
   return (
-    <Touchable onPress={onPress} style={[styles.cell, styles.filled]}>
-      <Text variant="small" color="muted">
-        {joinDetails(SLOT_LABELS[entry.slot], `makes ${entry.servings}`)}
-      </Text>
+    <Touchable
+      aria-label={`${slotLabel}: ${title}, ${formatCount(entry.servings, 'serving')}`}
+      onPress={onPress}
+      style={[styles.cell, styles.filled]}
+    >
+      <Row justify="space-between">
+        <Text variant="small" color="muted">
+          {slotLabel}
+        </Text>
+        <Text variant="small" color="muted">{`×${entry.servings}`}</Text>
+      </Row>
       <Text variant="smallStrong">{title}</Text>
     </Touchable>
   );

@@ -1,9 +1,18 @@
 import type { Recipe } from '@muster/core/fuel/recipe';
 import { joinDetails } from '@muster/core/lib/text';
 import { formatDuration, formatNumber } from '@muster/core/units/format';
+import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RecipePicture } from './RecipePicture';
+
+function FavoriteMark() {
+  return (
+    <View role="img" aria-label="Favourite">
+      <Icon name="heart" color="accent" />
+    </View>
+  );
+}
 
 interface RecipeRowProps {
   recipe: Recipe;
@@ -21,7 +30,7 @@ export function RecipeRow({ recipe, isFavorite, onSelect }: RecipeRowProps) {
         `${formatNumber(recipe.proteinG)} g protein`,
         formatDuration(recipe.durationMin * 60),
       )}
-      trailing={isFavorite ? <Icon name="heart" color="accent" /> : false}
+      trailing={isFavorite && <FavoriteMark />}
       onPress={() => onSelect(recipe)}
     />
   );

@@ -2,7 +2,12 @@ import type { Recipe } from '@muster/core/fuel/recipe';
 import { sortBy } from '@muster/core/lib/arrays';
 import type { AppThunk, RootState } from '../../../store/types';
 import { fetchRecipes, getRecipesAgeMs, offlineCopyBuilt, type OfflineCopy } from './recipes-slice';
-import { selectIsLibraryPartial, selectPinnedRecipeIds, selectRecipesById } from './selectors';
+import {
+  selectIsLibraryPartial,
+  selectPinnedRecipeIds,
+  selectRecipesById,
+  selectRecipesErrorMessage,
+} from './selectors';
 
 /** About 130 recipes. Even at 3 bytes a character, the storage row stays under 1 MB. */
 const MAX_JSON_LENGTH = 200_000;
@@ -38,10 +43,12 @@ function isPinnedRecipeMissing(state: RootState): boolean {
   return [...selectPinnedRecipeIds(state)].some((id) => !selectRecipesById(state).has(id));
 }
 
-/** Fetches only if the offline copy is stale or lacks a pinned recipe, so that most launches do not. */
+/** Fetches only after a failure, or for a stale or insufficient copy, so that most launches do not. */
 export function prefetchRecipes(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { ports }) => {
-    const isStale = getRecipesAgeMs(getState().recipes, ports.getCurrentTime()) > MAX_AGE_MS;
-    if (isStale || isPinnedRecipeMissing(getState())) await dispatch(fetchRecipes());
+    const state = getState();
+    const hasFailed = selectRecipesErrorMessage(state) !== null;
+    const isStale = getRecipesAgeMs(state.recipes, ports.getCurrentTime()) > MAX_AGE_MS;
+    if (hasFailed || isStale || isPinnedRecipeMissing(state)) await dispatch(fetchRecipes());
   };
 }

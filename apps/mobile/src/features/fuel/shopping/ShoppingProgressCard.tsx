@@ -6,20 +6,14 @@ import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { Figure } from '../../../components/ui/Figure';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Row } from '../../../components/ui/Row';
+import { useAppSelector } from '../../../store/hooks';
 import { useSave } from '../use-save';
+import { selectCheckedIds, selectItemCount } from './selectors';
 import { clearCheckedItems } from './shopping-actions';
 
-interface ShoppingProgressCardProps {
-  itemCount: number;
-  checkedCount: number;
-  onAddItem: () => void;
-}
-
-export function ShoppingProgressCard({
-  itemCount,
-  checkedCount,
-  onAddItem,
-}: ShoppingProgressCardProps) {
+export function ShoppingProgressCard({ onAddItem }: { onAddItem: () => void }) {
+  const itemCount = useAppSelector(selectItemCount);
+  const checkedCount = useAppSelector((state) => selectCheckedIds(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
   const save = useSave(() => setIsConfirming(false));
 

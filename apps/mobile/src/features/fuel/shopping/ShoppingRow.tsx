@@ -1,5 +1,4 @@
-import { formatAmount } from '@muster/core/fuel/amount-format';
-import type { ShoppingItem } from '@muster/core/fuel/shopping-list';
+import { formatAmount, formatExactAmount } from '@muster/core/fuel/amount-format';
 import { StyleSheet } from 'react-native';
 import { colors, sizes, spacing } from '../../../components/theme';
 import { Icon } from '../../../components/ui/Icon';
@@ -7,13 +6,17 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUnits } from '../../../sync/selectors';
 import { IngredientText } from '../IngredientText';
+import { selectShoppingItemsById } from './selectors';
 import { setItemChecked } from './shopping-actions';
 
-export function ShoppingRow({ item }: { item: ShoppingItem }) {
+export function ShoppingRow({ itemId }: { itemId: string }) {
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
-  // A manual item keeps the unit that was typed.
-  const amount = formatAmount(item, item.manual ? 'metric' : units);
+  const item = useAppSelector((state) => selectShoppingItemsById(state).get(itemId));
+  if (!item) return null;
+
+  // A manual item reads back as it was typed.
+  const amount = item.manual ? formatExactAmount(item) : formatAmount(item, units);
 
   return (
     <Touchable

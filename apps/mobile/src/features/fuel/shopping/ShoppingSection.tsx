@@ -1,5 +1,3 @@
-import type { IngredientCategory } from '@muster/core/fuel/ingredient';
-import { groupShoppingItems, type ShoppingItem } from '@muster/core/fuel/shopping-list';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../../components/theme';
@@ -11,46 +9,36 @@ import { useAppSelector } from '../../../store/hooks';
 import { showFuelSection } from '../navigation';
 import { AddItemSheet } from './AddItemSheet';
 import { INGREDIENT_CATEGORY_LABELS } from './categories';
-import { selectShoppingItems } from './selectors';
+import { selectListEntries, type ListEntry } from './selectors';
 import { ShoppingProgressCard } from './ShoppingProgressCard';
 import { ShoppingRow } from './ShoppingRow';
 
-/** A category's heading, or an item under it. */
-type ListEntry = IngredientCategory | ShoppingItem;
-
-function getEntryKey(entry: ListEntry): string {
-  return typeof entry === 'string' ? entry : entry.id;
+function getEntryKey({ category, itemId }: ListEntry): string {
+  return itemId ?? category;
 }
 
-function renderEntry({ item: entry }: { item: ListEntry }) {
-  if (typeof entry !== 'string') return <ShoppingRow item={entry} />;
+function renderEntry({ item: { category, itemId } }: { item: ListEntry }) {
+  if (itemId !== null) return <ShoppingRow itemId={itemId} />;
   return (
     <Text role="heading" variant="label" color="muted" style={styles.heading}>
-      {INGREDIENT_CATEGORY_LABELS[entry]}
+      {INGREDIENT_CATEGORY_LABELS[category]}
     </Text>
   );
 }
 
 export function ShoppingSection() {
-  const items = useAppSelector(selectShoppingItems);
+  const entries = useAppSelector(selectListEntries);
   const [isAdding, setIsAdding] = useState(false);
-  const checkedCount = items.filter((item) => item.checked).length;
 
   return (
     <>
       <FlatList
         testID="shopping-list"
-        data={groupShoppingItems(items).flatMap((group) => [group.category, ...group.items])}
+        data={entries}
         keyExtractor={getEntryKey}
         renderItem={renderEntry}
         ListHeaderComponent={
-          items.length > 0 ? (
-            <ShoppingProgressCard
-              itemCount={items.length}
-              checkedCount={checkedCount}
-              onAddItem={() => setIsAdding(true)}
-            />
-          ) : null
+          entries.length > 0 ? <ShoppingProgressCard onAddItem={() => setIsAdding(true)} /> : null
         }
         ListEmptyComponent={
           <EmptyState

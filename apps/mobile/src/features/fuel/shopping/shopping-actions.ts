@@ -4,7 +4,7 @@ import { buildShoppingList, type ShoppingItem } from '@muster/core/fuel/shopping
 import { shallowEqual } from 'react-redux';
 import { deleteRecords, saveRecords, type SaveThunk } from '../../../sync/writes';
 import { selectRecipesById } from '../recipes/selectors';
-import { selectShoppingItems } from './selectors';
+import { selectCheckedIds, selectShoppingItems, selectShoppingItemsById } from './selectors';
 
 /** Writes only the differences, so that it does not undo another phone's check-offs. */
 export function rebuildShoppingList(entries: readonly MealPlanEntry[]): SaveThunk {
@@ -12,7 +12,7 @@ export function rebuildShoppingList(entries: readonly MealPlanEntry[]): SaveThun
     const currentItems = selectShoppingItems(getState());
     const newItems = buildShoppingList(entries, selectRecipesById(getState()), currentItems);
 
-    const currentItemsById = new Map(currentItems.map((item) => [item.id, item]));
+    const currentItemsById = selectShoppingItemsById(getState());
     const newIds = new Set(newItems.map(({ id }) => id));
     const changedItems = newItems.filter(
       (item) => !shallowEqual(item, currentItemsById.get(item.id)),
@@ -34,9 +34,6 @@ export function setItemChecked(item: ShoppingItem, checked: boolean): SaveThunk 
 }
 
 export function clearCheckedItems(): SaveThunk {
-  return (dispatch, getState) => {
-    const checkedItems = selectShoppingItems(getState()).filter((item) => item.checked);
-    const checkedIds = checkedItems.map(({ id }) => id);
-    return dispatch(deleteRecords('shoppingItems', checkedIds));
-  };
+  return (dispatch, getState) =>
+    dispatch(deleteRecords('shoppingItems', selectCheckedIds(getState())));
 }
