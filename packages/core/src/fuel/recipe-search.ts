@@ -1,4 +1,4 @@
-import { sortBy } from '../lib/arrays';
+import { groupBy, sortBy } from '../lib/arrays';
 import type { Recipe, RecipeCategory } from './recipe';
 
 export interface RecipeFilter {
@@ -63,10 +63,12 @@ export function searchRecipes(
       (!filter.isFavoritesOnly || favoriteIds.has(recipe.id)) &&
       matchesQuery(fullText),
   );
-  const preferredFirst = sortBy(matches, ({ recipe }) =>
-    recipe.category === preferredCategory ? 0 : 1,
+  const entriesByRank = groupBy(
+    matches,
+    ({ recipe, titleText }) =>
+      (matchesQuery(titleText) ? 0 : 2) + (recipe.category === preferredCategory ? 0 : 1),
   );
-  return sortBy(preferredFirst, ({ titleText }) => (matchesQuery(titleText) ? 0 : 1)).map(
-    ({ recipe }) => recipe,
+  return sortBy(entriesByRank, ([rank]) => rank).flatMap(([, entries]) =>
+    entries.map(({ recipe }) => recipe),
   );
 }

@@ -7,6 +7,7 @@ import { usePorts } from '../../../session/context';
 import { RECIPE_CATEGORIES } from './categories';
 import { MacroPlate } from './MacroPlate';
 
+export const THUMBNAIL_SIZE = 60;
 const PLATE_SIZES = { thumbnail: 46, banner: 124 };
 
 const CONTOUR_LINES_PATH = [
@@ -71,6 +72,6 @@ export function RecipePicture({ recipe, variant }: RecipePictureProps) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  thumbnail: { width: 60, height: 60, borderRadius: radii.control },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
   banner: { height: 168, borderRadius: radii.card },
 });

@@ -55,7 +55,7 @@ export function ShoppingSection() {
           </EmptyState>
         }
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={[screenContentStyle, styles.content]}
       />
       {isAdding ? <AddItemSheet onClose={() => setIsAdding(false)} /> : null}
