@@ -55,7 +55,10 @@ test('a link to a removed recipe says so', async ({ page, server, athlete }) => 
 });
 
 test('a library that could not be loaded offers a retry', async ({ page, server, athlete }) => {
-  await page.route(`${server.url}/recipes`, (route) => route.abort());
+  // `page.route` would also abort the favicon, which `openApp` loads first.
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Network.enable');
+  await devTools.send('Network.setBlockedURLs', { urls: [`${server.url}/recipes`] });
 
   await openApp(page, server, athlete, '/fuel?section=recipes');
 

@@ -16,7 +16,7 @@ export const ingredientSchema = z.object({
   name: createTextSchema(60).min(1, 'Enter a name.'),
   /** Null means "as needed". */
   qty: z
-    .number('Enter a number from 0.01 to 100,000, or leave it out.')
+    .number('Enter a plain number from 0.01 to 100,000, or leave it out.')
     .min(0.01)
     .max(100_000)
     .nullable()

@@ -13,9 +13,9 @@ export const recipeCategorySchema = z.enum(['breakfast', 'lunch', 'dinner', 'sna
 export type RecipeCategory = z.infer<typeof recipeCategorySchema>;
 
 const gramsPerServingSchema = z
-  .number('Give the grams in one serving, from 0 to 300.')
+  .number()
   .min(0)
-  .max(300);
+  .max(300, 'Give the grams in one serving, at most 300.');
 
 /** The macros are for one serving. The ingredients make all the `servings`. */
 export const recipeSchema = z.object({
@@ -27,7 +27,7 @@ export const recipeSchema = z.object({
   imageUrl: z.string().nullable(),
   durationMin: z.int().min(1).max(1440),
   servings: z.int().min(1).max(MAX_COOKED_SERVINGS),
-  kcal: z.number('Give the calories in one serving, from 0 to 2,000.').min(0).max(2000),
+  kcal: z.number().min(0).max(2000, 'Give the calories in one serving, at most 2,000.'),
   proteinG: gramsPerServingSchema,
   carbG: gramsPerServingSchema,
   fatG: gramsPerServingSchema,

@@ -35,6 +35,11 @@ describe('building a list', () => {
     ]);
   });
 
+  test('merges a name typed with a no-break space', () => {
+    const ingredients = ['sea salt', 'sea\u00a0salt'].map((name) => ({ ...SALT, name }));
+    expect(buildList(ingredients)).toHaveLength(1);
+  });
+
   test('keeps different units apart', () => {
     expect(buildList([CHICKEN, { ...CHICKEN, qty: 1, unit: 'kg' }])).toHaveLength(2);
   });

@@ -31,7 +31,9 @@ export const manualItemSchema = ingredientSchema
   .check(unitNeedsQuantity);
 
 function getMergeKey({ name, qty, unit }: Ingredient): string {
-  return [name.trim().toLowerCase(), unit, qty === null ? 'unmeasured' : 'measured'].join('|');
+  // Text copied from a web page can hold no-break spaces.
+  const normalizedName = name.replace(/\s+/g, ' ').toLowerCase();
+  return [normalizedName, unit, qty === null ? 'unmeasured' : 'measured'].join('|');
 }
 
 function listPlannedIngredients(entries: readonly MealPlanEntry[], recipesById: RecipesById) {
