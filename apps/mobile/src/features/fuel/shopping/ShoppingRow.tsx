@@ -1,5 +1,6 @@
 import { formatAmount, formatExactAmount } from '@muster/core/fuel/amount-format';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { colors, sizes, spacing } from '../../../components/theme';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -12,7 +13,8 @@ import { setItemChecked } from './shopping-actions';
 export function ShoppingRow({ itemId }: { itemId: string }) {
   const dispatch = useAppDispatch();
   const units = useAppSelector(selectUnits);
-  const item = useAppSelector((state) => selectShoppingItemsById(state).get(itemId));
+  // Compared by value, because the acknowledgement and the pull each bring a new copy.
+  const item = useAppSelector((state) => selectShoppingItemsById(state).get(itemId), shallowEqual);
   if (!item) return null;
 
   // A manual item reads back as it was typed.
