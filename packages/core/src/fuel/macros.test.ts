@@ -8,6 +8,7 @@ import {
 
 const YEAR = 2026;
 const PROFILE = {
+  units: 'metric',
   sex: 'male',
   birthYear: 1996,
   heightCm: 180,
@@ -66,6 +67,12 @@ describe('calculateMacroTarget', () => {
 test('the description of a target names its basal rate, activity factor and deficit', () => {
   expect(describeMacroTarget({ ...PROFILE, goal: 'fat_loss' }, YEAR)).toContain(
     '1,780 kcal at rest. Your target is 1.6 times that for 4 training days a week, less 15% for fat loss.',
+  );
+});
+
+test('the description of a target gives protein by the pound in imperial units', () => {
+  expect(describeMacroTarget({ ...PROFILE, units: 'imperial' }, YEAR)).toContain(
+    '0.9 g for each lb',
   );
 });
 

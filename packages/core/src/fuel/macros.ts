@@ -3,6 +3,7 @@ import type { Profile } from '../accounts/user';
 import { clamp, roundHalfUp, sumBy } from '../lib/math';
 import { formatCount } from '../lib/text';
 import { formatNumber } from '../units/format';
+import { WEIGHT_UNITS } from '../units/units';
 
 export const KCAL_PER_GRAM = { proteinG: 4, carbG: 4, fatG: 9 };
 const PROTEIN_GRAMS_PER_KG = 2;
@@ -46,15 +47,17 @@ export function calculateMacroTarget(profile: BodyProfile, year: number): Macros
 }
 
 /** Tells the athlete how `calculateMacroTarget` arrives at its result. */
-export function describeMacroTarget(profile: BodyProfile, year: number): string {
+export function describeMacroTarget(profile: Omit<Profile, 'displayName'>, year: number): string {
   const basalRate = formatNumber(calculateBasalRate(profile, year));
   const activityFactor = getActivityFactor(profile.daysPerWeek);
   const trainingDays = formatCount(profile.daysPerWeek, 'training day');
+  const weightUnit = WEIGHT_UNITS[profile.units];
+  const proteinRate = formatNumber(PROTEIN_GRAMS_PER_KG * weightUnit.factor, 1);
   const deficit =
     profile.goal === 'fat_loss' ? `, less ${FAT_LOSS_DEFICIT * 100}% for fat loss` : '';
   return (
     `You burn about ${basalRate} kcal at rest. Your target is ${activityFactor} times that for ${trainingDays} a week${deficit}. ` +
-    `Protein is ${PROTEIN_GRAMS_PER_KG} g for each kg you weigh, fat is ${FAT_SHARE_OF_KCAL * 100}% of calories, and carbs are the rest.`
+    `Protein is ${proteinRate} g for each ${weightUnit.symbol} you weigh, fat is ${FAT_SHARE_OF_KCAL * 100}% of calories, and carbs are the rest.`
   );
 }
 
