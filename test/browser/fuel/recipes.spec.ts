@@ -55,10 +55,7 @@ test('a link to a removed recipe says so', async ({ page, server, athlete }) => 
 });
 
 test('a library that could not be loaded offers a retry', async ({ page, server, athlete }) => {
-  // `page.route` would also abort the favicon, which `openApp` loads first.
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('Network.enable');
-  await devTools.send('Network.setBlockedURLs', { urls: [`${server.url}/recipes`] });
+  await page.route(`${server.url}/recipes`, (route) => route.abort());
 
   await openApp(page, server, athlete, '/fuel?section=recipes');
 
