@@ -11,7 +11,7 @@ const MAX_PULL_DAYS = 30;
 
 /**
  * - `unavailable`: this phone or this server cannot offer the source.
- * - `locked`: the health store cannot be read until the phone is unlocked.
+ * - `locked`: the health store cannot be read until the phone is unlocked and the app is open.
  */
 export type SourceStatus = LinkStatus | 'disconnected' | 'unavailable' | 'locked';
 

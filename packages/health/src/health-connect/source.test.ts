@@ -29,6 +29,9 @@ const healthConnect = vi.hoisted(
 );
 vi.mock('react-native-health-connect', () => healthConnect);
 
+const appState = vi.hoisted(() => ({ currentState: 'active' }));
+vi.mock('react-native', () => ({ AppState: appState }));
+
 function grantTypes(...recordTypes: string[]) {
   const permissions = recordTypes.map((recordType) => ({ accessType: 'read', recordType }));
   healthConnect.getGrantedPermissions.mockResolvedValue(permissions);
@@ -39,13 +42,22 @@ function createInterval(startTime: string, endTime: string, fields = {}) {
   return { startTime: formatInstant(startTime), endTime: formatInstant(endTime), ...fields };
 }
 
-afterEach(() => vi.resetAllMocks());
+afterEach(() => {
+  vi.resetAllMocks();
+  appState.currentState = 'active';
+});
 
 describe('status', () => {
   test('is unavailable while Health Connect needs an update', async () => {
     healthConnect.getSdkStatus.mockResolvedValue(2);
 
     expect(await healthConnectSource.connect()).toBe('unavailable');
+  });
+
+  test('is locked while the app is in the background', async () => {
+    appState.currentState = 'background';
+
+    expect(await healthConnectSource.status()).toBe('locked');
   });
 
   test('is denied when no type is granted', async () => {

@@ -1,4 +1,5 @@
 import type { HealthSource, SourceStatus } from '@muster/core/wearables/health-source';
+import { AppState } from 'react-native';
 import {
   SdkAvailabilityStatus,
   getGrantedPermissions,
@@ -29,7 +30,8 @@ async function getStatus(): Promise<SourceStatus> {
 
 export const healthConnectSource: HealthSource = {
   source: 'health_connect',
-  status: getStatus,
+  // Health Connect refuses reads from an app that a background task launched.
+  status: async () => (AppState.currentState === 'background' ? 'locked' : getStatus()),
   async connect() {
     if (await initializeClient()) {
       await requestPermission(READ_TYPES.map((recordType) => ({ accessType: 'read', recordType })));
