@@ -1,7 +1,7 @@
 import { expectAccessible } from '../../support/accessibility';
 import { getButton, openApp } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
-import { connectAppleHealth } from '../devices/actions';
+import { connectAppleHealth } from '../../support/devices';
 
 test('12. Health permission denied', async ({ page, server, athlete }) => {
   await openApp(page, server, athlete, '/devices');

@@ -1,9 +1,11 @@
 import { expectAccessible } from '../../support/accessibility';
-import { getToday } from '../../support/athlete';
-import { getButton, openApp, setAirplaneMode } from '../../support/browser';
+import { createAthlete, getToday } from '../../support/athlete';
+import { DEV_WEB_DIRECTORY, getButton, openApp, setAirplaneMode } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
+import { connectAppleHealth, connectVendor, getToggle } from '../../support/devices';
+import { completeOnboarding } from '../../support/onboarding';
+import { startTestServer } from '../../support/server';
 import { linkVendor } from '../../support/vendors';
-import { connectAppleHealth, connectVendor, getToggle } from './actions';
 
 const SCORE_RING = { name: /^Readiness \d+/ };
 
@@ -22,6 +24,30 @@ for (const name of ['WHOOP', 'Garmin']) {
     await expect(page.getByRole('img', SCORE_RING)).toBeVisible();
   });
 }
+
+test('a vendor can be connected during onboarding', async ({ page, server }) => {
+  await openApp(page, server, await createAthlete(server, { sex: null }));
+
+  await completeOnboarding(page, async () => {
+    if (await getButton(page, 'Go to Today').isVisible()) await connectVendor(page, 'WHOOP');
+  });
+
+  await expect(page.getByRole('img', SCORE_RING)).toBeVisible();
+});
+
+test('a vendor that the server is not set up for says so', async ({ page }) => {
+  const environment = { WHOOP_CLIENT_ID: '', WHOOP_CLIENT_SECRET: '', WHOOP_API_URL: '' };
+  const server = await startTestServer({ environment, webDirectory: DEV_WEB_DIRECTORY });
+  try {
+    await openApp(page, server, await createAthlete(server), '/devices');
+
+    await expect(page.getByTestId('source-whoop')).toContainText(/Unavailable.*not set up/);
+    await expect(getToggle(page, 'WHOOP')).toBeDisabled();
+  } finally {
+    await page.goto('about:blank');
+    await server.stop();
+  }
+});
 
 test('refusing consent leaves the vendor switched off', async ({ page, server, athlete }) => {
   await openApp(page, server, athlete, '/devices');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton } from '../../support/browser';
+import { getButton } from './browser';
 
 export function getToggle(page: Page, name: string) {
   return page.getByRole('switch', { name });
