@@ -12,13 +12,14 @@ export function createVendorTest(vendor: Vendor) {
         server.vendorStandIns.whoop.rateLimiter.reset([]);
         await provide(server.vendorStandIns[vendor]);
         server.vendorStandIns[vendor].setOutage(null);
+        server.vendorStandIns[vendor].setLatency(0);
         await server.db.execute(
           sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
         );
       },
       { auto: true },
     ],
-    account: async ({ server, athlete, standIn: _standIn }, provide) =>
+    account: async ({ server, athlete }, provide) =>
       provide(await linkVendor(server, athlete, vendor)),
     stored: ({ server, athlete }, provide) => provide(createVendorView(server, athlete, vendor)),
   });

@@ -43,6 +43,7 @@ export function createOAuthProvider<Account extends VendorAccount>(
   const authorizationsByCode = new Map<string, { account: Account; query: Params }>();
   const tokensByAccount = new Map<Account, IssuedTokens>();
   const accountsByToken = new Map<string, Account>();
+  let invalidGrantCount = 0;
 
   function issueTokens(account: Account, params: Params) {
     const accessToken = randomUUID();
@@ -113,7 +114,9 @@ export function createOAuthProvider<Account extends VendorAccount>(
         return context.json({ error: 'invalid_client' }, 401);
       }
       const tokens = redeemGrant(form);
-      return tokens ? context.json(tokens) : context.json({ error: 'invalid_grant' }, 400);
+      if (tokens) return context.json(tokens);
+      invalidGrantCount += 1;
+      return context.json({ error: 'invalid_grant' }, 400);
     });
 
   return {
@@ -121,7 +124,7 @@ export function createOAuthProvider<Account extends VendorAccount>(
     routes,
     /** Lets a test consent as `account`, by posting its id as `accountId` with the form. */
     addAccount: (account: Account) => accountsById.set(String(account.id), account),
-    listLinkedAccounts: () => [...tokensByAccount.keys()],
+    getInvalidGrantCount: () => invalidGrantCount,
     /** The account whose unexpired access token the request bears. */
     findCaller({ req: request }: Context) {
       const accessToken = request.header('Authorization')?.replace(/^Bearer /, '');

@@ -8,6 +8,8 @@ import { describe, expect, onTestFinished, vi } from 'vitest';
 import { startServer } from '../server';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+/** Keeps the first refresh in flight until the second instance needs a token too. */
+const OVERLAP_LATENCY_MS = 150;
 
 /** Starts a second instance on the same database and vendor stand-ins. */
 async function startSecondInstance(server, overrides = {}) {
@@ -48,21 +50,21 @@ describe.each(vendorSchema.options)('%s tokens', (vendor) => {
     expect(accessTokens.size).toBe(3);
   });
 
-  test('two instances that refresh at once keep the link', async ({
+  test('two instances never use one refresh token twice', async ({
     server,
     athlete,
     standIn,
     account,
-    stored,
   }) => {
-    const secondInstance = await startSecondInstance(server);
+    const instances = [server, await startSecondInstance(server)];
+    const expectedInvalidGrantCount = standIn.oauth.getInvalidGrantCount();
     standIn.oauth.expireAccessToken(account);
+    standIn.setLatency(OVERLAP_LATENCY_MS);
 
-    const instances = [server, secondInstance, server, secondInstance];
     const replies = await Promise.all(instances.map((instance) => pullToday(instance, athlete)));
 
-    expect(replies.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
-    expect(await stored.getLink()).toMatchObject({ status: 'connected' });
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+    expect(standIn.oauth.getInvalidGrantCount()).toBe(expectedInvalidGrantCount);
   });
 
   test('a refused refresh marks the link as revoked', async ({
