@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listUnloggedOutings } from './outings';
+import { findLogOuting, listUnloggedOutings } from './outings';
 
 const TODAY = '2027-01-06';
 
@@ -79,4 +79,16 @@ test('an outing from three days ago is not offered', () => {
 
 test('a recording of under five minutes is not offered', () => {
   expect(listOutings([createActivity('garmin', { durationSec: 40 })])).toEqual([]);
+});
+
+test("of a lift and a run within one log, the run is the log's outing", () => {
+  const startedAt = `${TODAY}T06:00:00Z`;
+  const lift = createActivity('whoop', { kind: 'strength', startedAt, distanceM: null });
+
+  const outing = findLogOuting({ date: TODAY, startedAt, durationMin: 120 }, [
+    lift,
+    ...TWO_RECORDS,
+  ]);
+
+  expect(outing).toMatchObject({ id: 'garmin:1' });
 });

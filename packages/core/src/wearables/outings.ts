@@ -1,5 +1,5 @@
 import { sortBy } from '../lib/arrays';
-import { filterByDateRange, getTrailingRange, type LocalDate } from '../lib/dates';
+import { addDays, filterByDateRange, getTrailingRange, type LocalDate } from '../lib/dates';
 import { SOURCES } from '../readiness/metric';
 import type { LogKind } from '../training/log';
 import type { LogSummary } from '../training/log-record';
@@ -77,6 +77,16 @@ function isLogOfOuting(log: OutingLog, outing: Outing): boolean {
     MATCHING_LOG_KINDS[outing.kind].some((kind) => kind === log.kind) &&
     Math.abs(durationSec - outing.durationSec) <= outing.durationSec * DURATION_TOLERANCE
   );
+}
+
+/** The outing that `log` covers. Of several, such as a lift and a ruck, the one that went furthest. */
+export function findLogOuting(log: OutingLog, activities: readonly Activity[]): Outing | undefined {
+  const nearbyActivities = filterByDateRange(activities, {
+    from: log.date,
+    to: addDays(log.date, 1),
+  });
+  const outings = mergeActivities(nearbyActivities).filter((outing) => isLogOfOuting(log, outing));
+  return sortBy(outings, (outing) => outing.distanceM ?? 0).at(-1);
 }
 
 interface OutingInputs {
