@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@muster/core/lib/dates';
 import { LOG_PAGE_SIZE } from '@muster/core/training/endpoints';
+import { putRecords } from '@muster/server/sync/records';
+import { runUserWrite } from '@muster/server/sync/user-write';
 import { expectAccessible } from '../../support/accessibility';
 import { getToday, type Athlete } from '../../support/athlete';
 import { getButton, openApp, setAirplaneMode } from '../../support/browser';
@@ -174,4 +176,29 @@ test('logs from before the phone’s cache page in and can be deleted', async ({
 
   await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
   await expect(getButton(page, /First ever/)).toBeHidden();
+});
+
+test('a watch recording fills in the blanks of a logged run', async ({ page, server, athlete }) => {
+  const startedAt = new Date().toISOString();
+  const figures = { durationSec: 3600, distanceM: 10_000, gainM: null, averageHr: 141 };
+  const activity = {
+    id: 'garmin:1',
+    source: 'garmin',
+    kind: 'run',
+    date: getToday(),
+    startedAt,
+    ...figures,
+  };
+  await runUserWrite(server.db, athlete.id, (write) => putRecords(write, 'activities', [activity]));
+  const { logId } = await putLog(athlete, {
+    startedAt,
+    sets: [{ movementId: 'run', isEndurance: true }],
+  });
+  await openApp(page, server, athlete, `/history/${logId}`);
+
+  await getButton(page, 'Use these figures').click();
+
+  await expect(
+    page.getByText('10 km · 1:00:00 · 6:00 /km · 141 bpm', { exact: true }),
+  ).toBeVisible();
 });

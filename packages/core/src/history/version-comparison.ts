@@ -19,8 +19,8 @@ function describeVersion(version: LogContent, units: UnitSystem): Map<string, st
     ['Date', formatDate(version.date, 'ddd D MMM YYYY')],
     ['Duration', formatDuration(version.durationMin * 60)],
     ['Session RPE', String(version.sessionRpe)],
+    ['Notes', version.notes || 'None'],
   ]);
-  if (version.notes) description.set('Notes', version.notes);
   for (const [movementName, sets] of groupBy(version.sets, getMovementName)) {
     for (const [index, set] of sets.entries()) {
       description.set(`${movementName}, set ${index + 1}`, formatSet(set, units));

@@ -18,13 +18,16 @@ interface ClockDescription {
   isFinished: boolean;
 }
 
+/** For use inside a sentence: lower-cases "Recovery" and leaves "AMRAP". */
+export function uncapitalizeName(name: string): string {
+  return name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
+}
+
 function formatNextPeriod(clock: Clock): string | undefined {
   const period = getNextPeriod(clock);
   if (!period) return undefined;
   const duration = period.durationSec === null ? '' : `${formatClock(period.durationSec)} `;
-  // Lower-cases "Recovery" and leaves "AMRAP".
-  const name = period.name.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase());
-  return `then ${duration}${name}`;
+  return `then ${duration}${uncapitalizeName(period.name)}`;
 }
 
 /** The split of an open-ended repeat, shown during the recovery that follows it. */

@@ -9,6 +9,7 @@ import { Text } from '../../components/ui/Text';
 import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { ActivityFillOffer } from './ActivityFillOffer';
 import { deleteLogWithBenchmark } from './log-actions';
 import { getLogHeader } from './log-header';
 import { LogGate, type LoadedLog } from './LogGate';
@@ -34,6 +35,7 @@ function LogDetail({ log, content }: LoadedLog) {
       action={<Button label="Edit" onPress={() => router.push(`/history/${log.id}/edit`)} />}
     >
       <LogNotices log={log} />
+      <ActivityFillOffer log={log} content={content} />
       <LogTotalsCard log={log} content={content} />
       {content.notes ? (
         <Card label="Notes">

@@ -1,6 +1,5 @@
 import { formatCompactSet } from '@muster/core/history/log-format';
 import type { LocalDate } from '@muster/core/lib/dates';
-import { joinDetails } from '@muster/core/lib/text';
 import { isRecordEstimate, type MaxEstimate } from '@muster/core/player/max-estimate';
 import { formatWeight } from '@muster/core/units/format';
 import { useState } from 'react';
@@ -42,13 +41,15 @@ export function MaxOffer({ movementId, movementName, estimate, workoutDate }: Ma
 
   return (
     <Row>
-      {isRecord ? <Icon name="trophy" size={16} color="amber" /> : null}
+      {isRecord ? <Icon name="trophy" color="amber" /> : null}
       <Column fill>
-        <Text variant={isRecord ? 'smallStrong' : 'small'} color={isRecord ? 'amber' : 'muted'}>
-          {joinDetails(
-            isRecord && 'Record',
-            `Estimated max ${weight} from ${formatCompactSet(estimate, units)}`,
-          )}
+        {isRecord ? (
+          <Text variant="label" color="amber">
+            Record
+          </Text>
+        ) : null}
+        <Text variant="small" color={isRecord ? 'text' : 'muted'}>
+          {`Estimated max ${weight} from ${formatCompactSet(estimate, units)}`}
         </Text>
       </Column>
       {valueKg === currentMaxKg ? (

@@ -3,6 +3,7 @@ import { isSetCompleted } from '@muster/core/player/draft-queries';
 import { findTimedExercises } from '@muster/core/player/draft-timer';
 import type { DraftSet, Exercise, Timer } from '@muster/core/training/draft';
 import { Card } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
@@ -18,7 +19,7 @@ function ResultCard({ exercise: { id, step }, set }: { exercise: Exercise; set: 
     <Card label="When you are done" accessory={step.movementName}>
       <EnduranceFields label={step.movementName} values={values} onEdit={editValue} />
       <Text variant="small" color="muted">
-        The clock logs the time. Your watch can fill in the rest later, from Today.
+        Leave these blank to take them from your watch later, in History.
       </Text>
     </Card>
   );
@@ -61,6 +62,7 @@ export function TimedSteps({ timer, periodIndex }: { timer: Timer; periodIndex: 
   return (
     <>
       {current && current.step.kind !== 'sets' ? <StepTargets step={current.step} /> : null}
+      <Notice message={current?.step.notes} />
       {main && mainSet ? <ResultCard key={main.id} exercise={main} set={mainSet} /> : null}
       {listed.length > 0 ? (
         <Card gap="sm">

@@ -12,6 +12,7 @@ import { PeriodTimeline } from './PeriodTimeline';
 import { RoundCounter } from './RoundCounter';
 import { selectIsSoundOn, soundToggled } from './sound-slice';
 import { TimedSteps } from './TimedSteps';
+import { UpNextCard } from './UpNextCard';
 import { useCurrentClock } from './use-clock';
 
 export function TimerView({ timer }: { timer: Timer }) {
@@ -48,7 +49,9 @@ export function TimerView({ timer }: { timer: Timer }) {
       <TimedSteps timer={timer} periodIndex={periodIndex} />
       {periodIndex < periods.length ? (
         <Button icon="stop" label="Stop clock" onPress={() => updateDraft(stopTimer)} />
-      ) : null}
+      ) : (
+        <UpNextCard endMs={clock.anchorMs} />
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import { formatClockResult } from '@muster/core/history/log-format';
+import { uncapitalizeName } from '@muster/core/player/clock-format';
 import { hasPendingSets, listBlockExercises } from '@muster/core/player/draft-queries';
 import { startBlockTimer } from '@muster/core/player/draft-timer';
 import { describeBlock } from '@muster/core/player/exercise-format';
@@ -50,7 +51,7 @@ export function BlockHeading({
       {block.clock && canStartClock ? (
         <Button
           icon="timer-outline"
-          label={`Start ${formatBlockClock(block.clock)}`}
+          label={`Start ${uncapitalizeName(formatBlockClock(block.clock))}`}
           onPress={() => updateDraft((draft, nowMs) => startBlockTimer(draft, blockIndex, nowMs))}
         />
       ) : null}

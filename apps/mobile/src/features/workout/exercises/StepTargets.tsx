@@ -11,10 +11,13 @@ import { selectUnits } from '../../../sync/selectors';
 
 export function StepTargets({ step }: { step: EnduranceStep }) {
   const units = useAppSelector(selectUnits);
+  const targets = listStepTargets(step, units);
+  const tileStyle = [styles.tile, targets.length % 2 === 0 && styles.pairedTile];
+
   return (
     <Row wrap align="stretch">
-      {listStepTargets(step, units).map(({ label, value, unit, caption }) => (
-        <Column key={label} accessible style={styles.tile}>
+      {targets.map(({ label, value, unit, caption }) => (
+        <Column key={label} accessible style={tileStyle}>
           <Text variant="label" color="muted">
             {label}
           </Text>
@@ -31,7 +34,7 @@ export function StepTargets({ step }: { step: EnduranceStep }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 88,
+    flexBasis: 96,
     paddingVertical: spacing.md,
     paddingHorizontal: 10,
     borderWidth: 1,
@@ -39,4 +42,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  pairedTile: { flexBasis: '40%' },
 });

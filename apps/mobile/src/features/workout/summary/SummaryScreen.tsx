@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { goBack } from '../../../components/navigation';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
+import { ActivityFillOffer } from '../../history/ActivityFillOffer';
 import { LogGate } from '../../history/LogGate';
 import { LogSetsCard } from '../../history/LogSetsCard';
 import { LogTotalsCard } from '../../history/LogTotalsCard';
@@ -20,6 +21,7 @@ export function SummaryScreen() {
           footer={<Button variant="primary" label="Done" onPress={goBack} />}
         >
           <LogTotalsCard log={log} content={content} />
+          <ActivityFillOffer log={log} content={content} />
           <RecordsCard log={log} />
           <EstimatesCard content={content} />
           <LogSetsCard content={content} />
