@@ -2,10 +2,10 @@ import type { Credentials } from '@muster/core/accounts/credentials';
 import type { Database } from '@muster/db/client';
 import { sessions } from '@muster/db/schema/sessions';
 import { users } from '@muster/db/schema/users';
-import { hash, verify } from '@node-rs/argon2';
 import { and, eq, ne } from 'drizzle-orm';
 import { ApiError } from '../lib/errors';
 import { runUserWrite, type UserWrite } from '../sync/user-write';
+import { hashPassword, isPasswordCorrect } from './password-hashing';
 import { findUserRow } from './users';
 
 /** Returns the new user's id. */
@@ -15,20 +15,13 @@ export async function createPasswordAccount(
 ): Promise<string> {
   const [user] = await db
     .insert(users)
-    .values({ email, displayName, passwordHash: await hash(password) })
+    .values({ email, displayName, passwordHash: await hashPassword(password) })
     .onConflictDoNothing()
     .returning({ id: users.id });
   if (!user) {
     throw new ApiError('email_taken', 'That address is already registered. Sign in instead.');
   }
   return user.id;
-}
-
-async function isPasswordCorrect(password: string, passwordHash: string | null | undefined) {
-  if (passwordHash) return verify(passwordHash, password);
-  // Hashing anyway keeps the response time from revealing whether the account exists.
-  await hash(password);
-  return false;
 }
 
 function createInvalidCredentialsError(): ApiError {
@@ -61,7 +54,7 @@ export async function replacePassword(
 ): Promise<void> {
   await tx
     .update(users)
-    .set({ passwordHash: await hash(password) })
+    .set({ passwordHash: await hashPassword(password) })
     .where(eq(users.id, userId));
   const isRevoked = retainedSessionId ? ne(sessions.id, retainedSessionId) : undefined;
   await tx.delete(sessions).where(and(eq(sessions.userId, userId), isRevoked));

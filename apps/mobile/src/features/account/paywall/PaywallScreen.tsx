@@ -1,5 +1,7 @@
 import { OFFLINE_GRACE_DAYS } from '@muster/core/accounts/subscription';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { radii } from '../../../components/theme';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -12,6 +14,7 @@ import { usePorts } from '../../../session/context';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
 import { ResumeBar } from '../../workout/ResumeBar';
+import { selectHasDraft } from '../../workout/selectors';
 import { AccountDataSection } from '../data/AccountDataSection';
 import { selectAccessStatus } from '../selectors';
 import { PlanPicker } from './PlanPicker';
@@ -53,6 +56,7 @@ export function PaywallScreen() {
   const { billing } = usePorts();
   const { email } = useAppSelector(selectUser);
   const status = useAppSelector(selectAccessStatus);
+  const hasOpenWorkout = useAppSelector(selectHasDraft);
   if (status === 'active') return null;
   const { title, message } = TEXTS_BY_STATUS[status];
 
@@ -70,7 +74,11 @@ export function PaywallScreen() {
       }
     >
       {message ? <Text color="muted">{message}</Text> : <BenefitsCard />}
-      <ResumeBar />
+      {hasOpenWorkout ? (
+        <View style={styles.resumeBar}>
+          <ResumeBar />
+        </View>
+      ) : null}
       {billing ? (
         <PlanPicker billing={billing} />
       ) : (
@@ -87,3 +95,5 @@ export function PaywallScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ resumeBar: { borderRadius: radii.card, overflow: 'hidden' } });
