@@ -47,10 +47,26 @@ test('skips deleted messages', async ({ athlete, team, athleteSocket }) => {
 
 test('finds a match that is thousands of messages old', async ({ athlete, team }) => {
   await team.postMessage(team.coach, 'Old ruck');
-  await team.insertHistory(3000);
+  await team.insertHistory(10_000);
   await team.postMessage(team.coach, 'New ruck');
 
   expect(await searchTexts(athlete, 'ruck')).toEqual(['New ruck', 'Old ruck']);
+});
+
+test("finds a small room's match that is older than a large room's messages", async ({
+  server,
+  athlete,
+  team,
+}) => {
+  await team.postMessage(team.coach, 'Old ruck');
+  const largeTeam = await createTestTeam(server, [athlete]);
+  await largeTeam.insertHistory(10_000);
+
+  expect(await searchTexts(athlete, 'ruck')).toEqual(['Old ruck']);
+});
+
+test('a user without rooms finds nothing', async ({ athlete }) => {
+  expect(await searchTexts(athlete, 'ruck')).toEqual([]);
 });
 
 test('paging returns every match of several rooms once', async ({ server, athlete, team }) => {
