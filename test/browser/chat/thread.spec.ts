@@ -1,3 +1,4 @@
+import { MESSAGE_PAGE_SIZE } from '@muster/core/chat/endpoints';
 import { expectAccessible } from '../../support/accessibility';
 import {
   DEV_WEB_DIRECTORY,
@@ -158,4 +159,41 @@ test('scrolling up loads older pages', async ({ page, server, team }) => {
     await page.mouse.wheel(0, -1500);
     await expect(getMessage(page, 'Message 1')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [50], timeout: 20_000 });
+});
+
+test('newer messages continue from where an old page ends', async ({ page, server, team }) => {
+  await team.insertHistory(200);
+  await openApp(page, server, team.coach, `/chat/${team.id}?position=1`);
+  await getButton(page, 'Show newer messages').click();
+
+  await expect(getMessage(page, `Message ${MESSAGE_PAGE_SIZE + 1}`)).toBeInViewport();
+});
+
+test('a quote opens the quoted message', async ({ page, server, team }) => {
+  const { id: replyToId } = await team.postMessage(team.coach, 'The original');
+  await team.insertHistory(100);
+  await team.postMessage(team.coach, 'The reply', { replyToId });
+  await openApp(page, server, team.coach, `/chat/${team.id}`);
+  await getButton(page, /^In reply to/).click();
+
+  await expect(page.getByTestId('highlighted-message').getByText('The original')).toBeInViewport();
+});
+
+test('a photo loads after its access token is refused once', async ({
+  page,
+  server,
+  athlete,
+  team,
+}) => {
+  const { body: photo } = await athlete.request(
+    'POST',
+    '/media',
+    await createImage(64, 48).png().toBuffer(),
+  );
+  await team.postMessage(athlete, '', { photoId: photo.id });
+  await openApp(page, server, athlete, '/chat');
+  await page.route(`**${photo.url}`, (route) => route.fulfill({ status: 401 }), { times: 1 });
+  await getButton(page, /Test Team/).click();
+
+  await expect(getButton(page, /^Open photo/).locator('img')).toHaveJSProperty('naturalWidth', 64);
 });

@@ -2,28 +2,34 @@ import { randomUUID } from 'node:crypto';
 import { listRoomsEndpoint } from '@muster/core/chat/endpoints';
 import { messages } from '@muster/db/schema/chat';
 import { users } from '@muster/db/schema/users';
-import { deleteMessage, setMessagePinned } from '@muster/server/chat/moderation';
-import { createImage } from '@muster/test/chat';
-import { test as chatTest } from '@muster/test/chat-test';
-import { eq } from 'drizzle-orm';
-import { describe, expect, vi } from 'vitest';
-import { WebSocket } from 'ws';
-import { openChatSocket } from '../../adapters/chat-socket';
-import { readCredentials, writeCredentials } from '../../session/credentials';
-import { selectServerUser } from '../../sync/status-slice';
+import { openChatSocket } from '@muster/mobile/adapters/chat-socket';
 import {
   notificationPreferencesChanged,
   notificationSliceDefinition,
-} from '../account/notification-slice';
-import { sendMessage, sendOutboxEntry } from './actions/message-actions';
-import { ensureThreadLoaded, openThread } from './actions/thread-actions';
-import { refreshRooms } from './actions/updates';
-import { chatFeature } from './feature';
-import { selectUnreadCount } from './selectors';
-import { selectOutboxEntries, selectSendAttempt } from './state/outbox-slice';
-import { messagesShown, selectRooms } from './state/rooms-slice';
-import { selectIsConnected } from './state/status-slice';
-import { selectThreadView } from './state/threads-slice';
+} from '@muster/mobile/features/account/notification-slice';
+import { sendMessage, sendOutboxEntry } from '@muster/mobile/features/chat/actions/message-actions';
+import {
+  ensureThreadLoaded,
+  openThread,
+} from '@muster/mobile/features/chat/actions/thread-actions';
+import { refreshRooms } from '@muster/mobile/features/chat/actions/updates';
+import { chatFeature } from '@muster/mobile/features/chat/feature';
+import { selectUnreadCount } from '@muster/mobile/features/chat/selectors';
+import {
+  selectOutboxEntries,
+  selectSendAttempt,
+} from '@muster/mobile/features/chat/state/outbox-slice';
+import { messagesShown, selectRooms } from '@muster/mobile/features/chat/state/rooms-slice';
+import { selectIsConnected } from '@muster/mobile/features/chat/state/status-slice';
+import { selectThreadView } from '@muster/mobile/features/chat/state/threads-slice';
+import { readCredentials, writeCredentials } from '@muster/mobile/session/credentials';
+import { selectServerUser } from '@muster/mobile/sync/status-slice';
+import { deleteMessage, setMessagePinned } from '@muster/server/chat/moderation';
+import { eq } from 'drizzle-orm';
+import { describe, expect, vi } from 'vitest';
+import { WebSocket } from 'ws';
+import { createImage } from '../support/chat';
+import { test as chatTest } from '../support/chat-test';
 
 // Node 20 has no global WebSocket.
 vi.stubGlobal('WebSocket', WebSocket);
