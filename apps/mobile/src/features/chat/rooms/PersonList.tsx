@@ -38,7 +38,7 @@ export function PersonList({ people, header, placeholder, onOpenRoom }: PersonLi
         data={people}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenContentStyle}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
         renderItem={({ item: { id, displayName, role } }) => (
