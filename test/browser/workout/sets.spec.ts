@@ -68,15 +68,11 @@ test.describe('in kilograms', () => {
     await finishWorkout(page);
 
     await expect
-      .poll(() => fetchLogs(athlete))
+      .poll(async () => (await fetchLogs(athlete)).at(-1).sets)
       .toMatchObject([
-        {
-          sets: [
-            { movementId: 'back-squat', loadKg: 105 },
-            { movementId: 'front-squat', loadKg: 62.5 },
-            { movementId: 'push-up', reps: 10 },
-          ],
-        },
+        { movementId: 'back-squat', loadKg: 105 },
+        { movementId: 'front-squat', loadKg: 62.5 },
+        { movementId: 'push-up', reps: 10 },
       ]);
   });
 
