@@ -3,7 +3,7 @@ name: Bench press
 kind: barbell
 isMaxTracked: true
 cues:
-  - Feet planted, shoulders back
+  - Feet flat, shoulders back
   - Lower to the lower chest
   - Forearms vertical
   - Press up and slightly back

@@ -3,6 +3,6 @@ name: Cat-cow
 kind: mobility
 cues:
   - Start on hands and knees
-  - Breathe out and round the back
+  - Breathe out, round the back
   - Breathe in and arch
   - Move slowly

@@ -3,7 +3,7 @@ name: Front squat
 kind: barbell
 isMaxTracked: true
 cues:
-  - Elbows high, bar on shoulders
+  - Bar on shoulders, elbows up
   - Sit straight down
   - Chest stays tall
   - Lead up with the elbows

@@ -4,5 +4,5 @@ kind: bodyweight
 cues:
   - Lower until the chest rests
   - Lift the hands clear
-  - Set them under the shoulders
+  - Plant the hands again
   - Rise as one piece

@@ -3,6 +3,6 @@ name: Hanging knee raise
 kind: bodyweight
 cues:
   - Hang with long arms
-  - Lift the knees above the hips
+  - Lift knees above the hips
   - Do not swing
   - Lower slowly

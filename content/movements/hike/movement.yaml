@@ -4,5 +4,5 @@ kind: cardio
 cues:
   - Settle into an all-day pace
   - Look a few steps ahead
-  - Shorten your stride on slopes
+  - Shorter steps on slopes
   - Eat and drink on the move

@@ -2,7 +2,7 @@ id: ruck
 name: Ruck
 kind: ruck
 cues:
-  - Carry the pack high and tight
+  - Pack high and tight
   - Stand tall, lean slightly
   - Take short, quick steps
   - Walk, do not run

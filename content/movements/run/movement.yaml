@@ -5,4 +5,4 @@ cues:
   - Run tall and relaxed
   - Land under your hips
   - Take quick, light steps
-  - Swing the arms front to back
+  - Arms swing front to back

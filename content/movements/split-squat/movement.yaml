@@ -3,6 +3,6 @@ name: Split squat
 kind: implement
 cues:
   - Take a long stance
-  - Drop the back knee straight down
+  - Back knee straight down
   - Keep the front heel down
   - Drive through the front foot

@@ -2,7 +2,7 @@ id: suitcase-carry
 name: Suitcase carry
 kind: implement
 cues:
-  - Hold one weight at your side
+  - One weight at your side
   - Keep the shoulders level
   - Do not lean
   - Walk a straight line
