@@ -1,15 +1,31 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { movementSchema, type Movement } from '@muster/core/catalogue/movement';
+import { ANIMATED_VIDEO_TAG, MOVEMENT_MEDIA_FILES } from '@muster/core/media/movement-media';
 import { movements } from '@muster/db/schema/catalogue';
 import { z } from 'zod';
-import { listContentFiles, readContentFile } from '../content/content-file';
+import { listContentFiles, openContentFile } from '../content/content-file';
 import type { ContentSection } from '../content/content-section';
 import { replaceContent } from '../content/content-table';
+import { OperatorError } from '../lib/errors';
+import { readContentMedia, saveContentMedia, type ContentMedia } from '../media/content-media';
 
 const movementFileSchema = z.strictObject({
   ...movementSchema.pick({ id: true, name: true, kind: true, cues: true }).shape,
   isMaxTracked: z.boolean().default(false),
 });
+
+/** The video is required and the poster is optional. */
+async function readMovementMedia(directory: string) {
+  const video = await readContentMedia(path.join(directory, MOVEMENT_MEDIA_FILES.video));
+  const posterFile = path.join(directory, MOVEMENT_MEDIA_FILES.poster);
+  return {
+    video,
+    poster: existsSync(posterFile) ? await readContentMedia(posterFile) : null,
+    isAnimated: (await readFile(video.file)).includes(ANIMATED_VIDEO_TAG),
+  };
+}
 
 export async function readMovements(directory: string): Promise<ContentSection<Movement>> {
   const files = await listContentFiles(
@@ -17,9 +33,26 @@ export async function readMovements(directory: string): Promise<ContentSection<M
     /movement\.(ya?ml|json)$/,
   );
   const items: Movement[] = [];
+  const mediaFiles: ContentMedia[] = [];
+
   for (const file of files) {
-    const movement = await readContentFile(file, movementFileSchema);
-    items.push({ ...movement, videoUrl: null, posterUrl: null, isAnimated: false });
+    const contentFile = await openContentFile(file);
+    const movement = contentFile.parse(movementFileSchema);
+    if (items.some(({ id }) => id === movement.id)) {
+      throw new OperatorError(
+        contentFile.formatProblem(['id'], `Another movement has the id "${movement.id}".`),
+      );
+    }
+    const { video, poster, isAnimated } = await readMovementMedia(path.dirname(file));
+    items.push({ ...movement, videoUrl: video.url, posterUrl: poster?.url ?? null, isAnimated });
+    mediaFiles.push(video, ...(poster ? [poster] : []));
   }
-  return { items, save: (tx) => replaceContent(tx, movements, items) };
+
+  return {
+    items,
+    async save(tx) {
+      await saveContentMedia(tx, mediaFiles);
+      return replaceContent(tx, movements, items);
+    },
+  };
 }

@@ -27,7 +27,7 @@ function defineImageFormat(contentType: string, signature: RegExp): MediaFormat 
     findError: (bytes) =>
       signature.test(bytes.toString('latin1', 0, SIGNATURE_BYTES))
         ? null
-        : `the content is not ${contentType}`,
+        : `This file is not ${contentType}.`,
   };
 }
 
@@ -56,11 +56,11 @@ export async function readContentMedia(file: string): Promise<ContentMedia> {
   const format = FORMATS_BY_EXTENSION[path.extname(file)];
   if (!format) {
     const extensions = Object.keys(FORMATS_BY_EXTENSION).join(', ');
-    throw new OperatorError(`${file}: the extension must be one of ${extensions}`);
+    throw new OperatorError(`${file}: The extension must be one of ${extensions}.`);
   }
-  if (!existsSync(file)) throw new OperatorError(`${file}: the file is missing`);
+  if (!existsSync(file)) throw new OperatorError(`${file}: This file is missing.`);
   if ((await stat(file)).size > format.maxMegabytes * BYTES_PER_MEGABYTE) {
-    throw new OperatorError(`${file}: the file is larger than ${format.maxMegabytes} MB`);
+    throw new OperatorError(`${file}: This file is larger than ${format.maxMegabytes} MB.`);
   }
 
   const bytes = await readFile(file);
@@ -80,7 +80,7 @@ export async function saveContentMedia(
   for (const media of mediaFiles.filter(({ name }) => !storedNames.has(name))) {
     const bytes = await readFile(media.file);
     if (createMediaName(media.file, bytes) !== media.name) {
-      throw new OperatorError(`${media.file}: the file changed during the load`);
+      throw new OperatorError(`${media.file}: This file changed during the load.`);
     }
     await insertMedia(tx, media, bytes);
   }

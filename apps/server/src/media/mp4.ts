@@ -35,11 +35,11 @@ export function findMp4Error(bytes: Buffer): string | null {
   const types = boxes.map((box) => box.type);
   const movieBox = boxes.find((box) => box.type === 'moov');
   if (types[0] !== 'ftyp' || !movieBox || !types.includes('mdat')) {
-    return 'not a complete MP4 file';
+    return 'This file is not a complete MP4.';
   }
-  if (!movieBox.bytes.includes('avcC')) return 'the video codec must be H.264';
+  if (!movieBox.bytes.includes('avcC')) return 'The video codec must be H.264.';
   if (types.indexOf('moov') > types.indexOf('mdat')) {
-    return 'the moov box must precede the media data (ffmpeg option: -movflags +faststart)';
+    return 'The moov box must precede the media data (ffmpeg option: -movflags +faststart).';
   }
   return null;
 }

@@ -20,7 +20,8 @@ export const movementSchema = z.object({
   kind: movementKindSchema,
   cues: z.array(createTextSchema(120).min(1)).min(1).max(8),
   isMaxTracked: z.boolean(),
-  videoUrl: z.string().nullable(),
+  /** Both URLs are relative to the API's base URL. */
+  videoUrl: z.string(),
   posterUrl: z.string().nullable(),
   /** False for filmed footage. */
   isAnimated: z.boolean(),

@@ -23,7 +23,7 @@ export function DemonstrationPlayer({ movement, onRetry }: DemonstrationPlayerPr
   const [isPaused, setIsPaused] = useState(false);
   const [isSlow, setIsSlow] = useState(false);
   const [hasFirstFrame, setHasFirstFrame] = useState(false);
-  const { player, status } = useLoopingVideo(movement.videoUrl ?? '', { isPaused, isSlow });
+  const { player, status } = useLoopingVideo(movement.videoUrl, { isPaused, isSlow });
 
   if (status === 'error') {
     return (
