@@ -40,7 +40,7 @@ export const animationSchema = z
     hasFrontView: z.boolean().default(false),
     /** Draws a vertical line through mid-foot in the side view. */
     hasMidFootLine: z.boolean().default(false),
-    /** Lets the hips lift the feet off their targets, and allows higher accelerations. */
+    /** Allows higher accelerations and, without a gait, feet that lift off their targets. */
     isExplosive: z.boolean().default(false),
     /** Widens the limits of the spine and the neck. */
     hasSpineMotion: z.boolean().default(false),

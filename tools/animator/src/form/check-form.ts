@@ -30,7 +30,8 @@ export interface FormViolation {
 }
 
 /** The rules that hold for every movement. Limits are in degrees or metres. */
-function createCommonRules({ hasSpineMotion, isExplosive }: Animation): Record<string, Rule> {
+function createCommonRules({ hasSpineMotion, isExplosive, gait }: Animation): Record<string, Rule> {
+  const isJump = isExplosive && !gait;
   return {
     kneeLimit: requireAlways({ max: 155 }, measureKneeBend),
     elbowLimit: requireAlways({ max: 150 }, measureElbowBend),
@@ -40,7 +41,7 @@ function createCommonRules({ hasSpineMotion, isExplosive }: Animation): Record<s
     neckLimit: requireAlways({ max: hasSpineMotion ? 45 : 25 }, measureNeckBend),
     handsReachTargets: requireAlways({ max: MAX_POSITION_ERROR }, ({ handError }) => handError),
     feetReachTargets: requireAlways({ max: MAX_POSITION_ERROR }, ({ footError }) =>
-      isExplosive ? null : footError,
+      isJump ? null : footError,
     ),
   };
 }

@@ -26,6 +26,7 @@ import { requireAlways, requireOnce } from './rule';
 const BARBELL_MASS = 0.75;
 const LOADED_KNEE_BEND = 45;
 const CONTACT_HEIGHT = 0.001;
+const LANDING_HEIGHT = 0.02;
 
 const measureHipAboveKnee = ({ thigh, shin }: Sample) => thigh.position[1] - shin.position[1];
 
@@ -60,7 +61,7 @@ export const MOVEMENT_RULES = {
     Math.min(measureFootHeight(sample, sample.left), measureFootHeight(sample, sample.right)),
   ),
   landsUnderHips: requireAlways({ max: 0.3 }, (sample) =>
-    measureFootHeight(sample, sample) > CONTACT_HEIGHT
+    measureFootHeight(sample, sample) > LANDING_HEIGHT
       ? null
       : sample.foot.position[0] - sample.pelvis.position[0],
   ),

@@ -30,23 +30,18 @@ export const MATERIAL_COLORS: Record<Material, Rgb> = {
   structure: [66, 66, 74],
 };
 
-/** Registers the font in a package's file, and returns its family name. */
-function registerFont(family: string, specifier: string): string {
-  GlobalFonts.registerFromPath(createRequire(import.meta.url).resolve(specifier), family);
-  return family;
-}
-
-const textFamily = registerFont(
+const require = createRequire(import.meta.url);
+GlobalFonts.registerFromPath(
+  require.resolve('@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf'),
   'Barlow',
-  '@expo-google-fonts/barlow/500Medium/Barlow_500Medium.ttf',
 );
-const titleFamily = registerFont(
+GlobalFonts.registerFromPath(
+  require.resolve('@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf'),
   'BarlowCondensed',
-  '@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf',
 );
 
 export const FONTS = {
-  title: `34px ${titleFamily}`,
-  label: `24px ${titleFamily}`,
-  cue: `24px ${textFamily}`,
+  title: '34px BarlowCondensed',
+  label: '24px BarlowCondensed',
+  cue: '24px Barlow',
 };

@@ -34,9 +34,11 @@ export function useLoopingVideo(videoUrl: string, { isPaused, isSlow }: Playback
 
   useEffect(() => {
     function updatePlayback() {
+      // A stored file can be ready before `useEvent` subscribes, which leaves `status` stale.
+      const isReady = status === 'readyToPlay' || player.status === 'readyToPlay';
       if (shouldPause) {
         player.pause();
-      } else if (status === 'readyToPlay') {
+      } else if (isReady) {
         setPlaybackRate(player, isSlow ? SLOW_PLAYBACK_RATE : 1);
         player.play();
       }
