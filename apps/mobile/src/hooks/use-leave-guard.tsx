@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { goBack } from '../components/navigation';
-import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { DiscardChangesDialog } from '../components/ui/DiscardChangesDialog';
 
 /**
  * Asks before a screen with unsaved changes is left by button, gesture or Android's back key.
@@ -25,10 +25,7 @@ export function useLeaveGuard(isDirty: boolean) {
   }
 
   const leaveDialog = blockedAction ? (
-    <ConfirmDialog
-      title="Leave without saving?"
-      message="Your changes will be lost."
-      confirmLabel="Discard changes"
+    <DiscardChangesDialog
       onConfirm={() => discardChanges(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

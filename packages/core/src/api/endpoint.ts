@@ -23,7 +23,7 @@ export interface Endpoint {
 }
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
-export const DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE;
+export const DEFAULT_MAX_BODY_BYTES = 1 * BYTES_PER_MEGABYTE;
 
 export function defineEndpoint<const Definition extends Endpoint>(
   definition: Definition,

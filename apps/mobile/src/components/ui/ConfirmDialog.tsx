@@ -1,5 +1,5 @@
 import { Button } from './Button';
-import { Sheet } from './Sheet';
+import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -13,7 +13,7 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({ isDestructive = true, ...props }: ConfirmDialogProps) {
   return (
-    <Sheet title={props.title} onClose={props.onCancel}>
+    <SheetFrame title={props.title} onClose={props.onCancel}>
       <Text color="muted">{props.message}</Text>
       <Button
         variant={isDestructive ? 'danger' : 'primary'}
@@ -21,6 +21,6 @@ export function ConfirmDialog({ isDestructive = true, ...props }: ConfirmDialogP
         onPress={props.onConfirm}
       />
       <Button label="Cancel" onPress={props.onCancel} />
-    </Sheet>
+    </SheetFrame>
   );
 }

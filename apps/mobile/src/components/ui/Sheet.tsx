@@ -1,73 +1,21 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../theme';
-import { IconButton } from './IconButton';
-import { Row } from './Row';
-import { Text } from './Text';
+import { useState } from 'react';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  /** Set while a form has unsaved text, so that a stray tap outside does not discard it. */
+interface SheetProps extends SheetFrameProps {
+  /** Set while a form has unsaved changes, so that closing asks first. */
   isDirty?: boolean;
-  children: ReactNode;
 }
 
 /** A bottom sheet, open while mounted. iOS requires a second sheet to be rendered inside the first. */
 export function Sheet({ title, onClose, isDirty, children }: SheetProps) {
-  const insets = useSafeAreaInsets();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          disabled={isDirty}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <SheetFrame title={title} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
+      {children}
+      {isConfirming ? (
+        <DiscardChangesDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />
+      ) : null}
+    </SheetFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    flexShrink: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.card,
-  },
-  header: { padding: spacing.sm, paddingLeft: spacing.lg },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});

@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '@muster/core/lib/text';
 import { StyleSheet } from 'react-native';
 import { Text } from '../../components/ui/Text';
 
@@ -13,7 +14,7 @@ export function IngredientText({ name, amount, isChecked }: IngredientTextProps)
   return (
     <>
       <Text color={color} style={[styles.name, isChecked && styles.checked]}>
-        {name.charAt(0).toUpperCase() + name.slice(1)}
+        {capitalizeFirstLetter(name)}
       </Text>
       <Text variant="bodyStrong" color={color} align="right">
         {amount}

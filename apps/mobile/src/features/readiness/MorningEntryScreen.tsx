@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatLongDate } from '@muster/core/lib/dates';
 import { metricValuesSchema } from '@muster/core/readiness/metric';
-import { useForm } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { goBack } from '../../components/navigation';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -15,6 +15,7 @@ import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useDateParam } from '../../hooks/use-date-param';
 import { useField } from '../../hooks/use-field';
+import { useLeaveGuard } from '../../hooks/use-leave-guard';
 import { selectToday } from '../../store/app-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { saveRecords } from '../../sync/writes';
@@ -48,13 +49,15 @@ export function MorningEntryScreen() {
   const restingHr = useField(control, 'restingHr');
   const hrv = useField(control, 'hrvMs');
 
+  const { leaveScreen, leaveDialog } = useLeaveGuard(useFormState({ control }).isDirty);
+
   const save = useAsyncAction(
     handleSubmit(async (values) => {
       const isSaved = await dispatch(
         saveRecords('metrics', [{ ...existing, ...values, date, source: 'manual' }]),
       );
       if (isSaved) showToast('Morning saved');
-      goBack();
+      leaveScreen();
     }),
   );
 
@@ -91,6 +94,7 @@ export function MorningEntryScreen() {
       <Text variant="small" color="muted">
         Fill in what you know. When a wearable reports the same night, its figures come first.
       </Text>
+      {leaveDialog}
     </Screen>
   );
 }

@@ -32,6 +32,7 @@ function SessionStack() {
       <Stack.Protected guard={!hasAccess}>
         <Stack.Screen name="paywall" />
       </Stack.Protected>
+      <Stack.Screen name="workout/index" options={{ animation: 'slide_from_bottom' }} />
     </Stack>
   );
 }

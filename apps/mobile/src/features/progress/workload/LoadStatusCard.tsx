@@ -1,5 +1,5 @@
-import { capitalizeFirstLetter } from '@muster/core/lib/capitalize';
 import { formatDate, getTrailingRange } from '@muster/core/lib/dates';
+import { capitalizeFirstLetter } from '@muster/core/lib/text';
 import {
   MAX_RAISED_RATIO,
   MAX_STEADY_RATIO,
