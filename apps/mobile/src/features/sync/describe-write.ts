@@ -5,6 +5,7 @@ import type { Write } from '../../sync/queue-entry';
 const COLLECTION_LABELS: Record<CollectionName, string> = {
   metrics: 'Sleep and recovery',
   metricExclusions: 'A night set aside',
+  logs: 'Workout',
   maxes: 'Max',
   benchmarks: 'Benchmark',
   enrollments: 'Program',
