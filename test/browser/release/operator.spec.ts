@@ -57,6 +57,7 @@ test('the release build takes a new athlete from sign-up to a logged workout', a
   await expect(page.getByRole('img', { name: 'Readiness 50, amber' })).toBeVisible();
 
   await getButton(page, 'Start workout').click();
+  await getButton(page, /^A Back squat/).click();
   await getTick(page, 'Back squat, set 1').click();
   await finishWorkout(page);
 

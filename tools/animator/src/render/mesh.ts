@@ -8,7 +8,7 @@ const KEY_LIGHT = { direction: normalize([0.45, -0.65, 0.62]), intensity: 0.72 }
 const RIM_LIGHT = { direction: normalize([-0.85, -0.35, -0.4]), intensity: 0.4 };
 const AMBIENT_INTENSITY = 0.34;
 
-export interface Vertex {
+interface Vertex {
   /** In the camera's pixels. */
   position: Vector;
   brightness: number;
