@@ -54,7 +54,7 @@ export const textVariants = {
     lineHeight: 60,
     fontVariant: ['tabular-nums'],
   },
-  title: { fontFamily: fonts.condensed, fontSize: 32, lineHeight: 36 },
+  title: { fontFamily: fonts.condensed, fontSize: 32, lineHeight: 39 },
   heading: { fontFamily: fonts.condensed, fontSize: 24, lineHeight: 28 },
   figure: {
     fontFamily: fonts.condensed,
