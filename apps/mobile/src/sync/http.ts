@@ -53,6 +53,12 @@ async function parseResponse({ response: schema, statuses = [200] }: Endpoint, r
   throw new RequestError(response.status, error.code, error.message);
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new RequestError()));
+  });
+}
+
 /** Sends one request with a deadline. Every failure is a `RequestError`. */
 export async function sendRequest<E extends Endpoint>(
   transport: Transport,
@@ -71,12 +77,17 @@ export async function sendRequest<E extends Endpoint>(
   signal?.addEventListener('abort', abort);
 
   let response: Response | undefined;
-  try {
+  async function fetchOutput() {
     response = await transport.fetch(transport.apiUrl + buildPath(endpoint, parts), {
       ...buildInit(endpoint, parts, accessToken),
       signal: controller.signal,
     });
     return (await parseResponse(endpoint, response)) as EndpointOutput<E>;
+  }
+
+  try {
+    // On Android, `response.json()` never settles after a dropped connection, even when aborted.
+    return await Promise.race([rejectOnAbort(controller.signal), fetchOutput()]);
   } catch (error) {
     throw error instanceof RequestError ? error : new RequestError(response?.status);
   } finally {
