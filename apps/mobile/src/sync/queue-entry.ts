@@ -43,16 +43,27 @@ function mergeWrites(unapplied: Write, correction: Write): Write {
   return { ...correction, version: { ...correction.version, replaces: [...parentIds] } };
 }
 
+/** The rejected entries that `write` corrects, and every entry that waits behind one of them. */
+function listAbsorbedEntries(queue: readonly QueueEntry[], write: Write): QueueEntry[] {
+  const keys = new Set(listRecordKeys(write));
+  const absorbed: QueueEntry[] = [];
+  for (const entry of queue) {
+    if (absorbed.length === 0 && entry.rejection === null) continue;
+    const entryKeys = listRecordKeys(entry.write);
+    if (!entryKeys.some((key) => keys.has(key))) continue;
+    absorbed.push(entry);
+    // The merged write is sent last, so it must include later changes to all of its records.
+    for (const key of entryKeys) keys.add(key);
+  }
+  return absorbed;
+}
+
 /**
  * Appends `entry`. If it corrects a rejected write, it absorbs that write and the ones waiting
  * behind it, so that the correction is not blocked by what it corrects.
  */
 export function appendEntry(queue: readonly QueueEntry[], entry: QueueEntry): QueueEntry[] {
-  const keys = new Set(listRecordKeys(entry.write));
-  const related = queue.filter(({ write }) => listRecordKeys(write).some((key) => keys.has(key)));
-  const rejectedIndex = related.findIndex(({ rejection }) => rejection !== null);
-  const absorbed = rejectedIndex === -1 ? [] : related.slice(rejectedIndex);
-
+  const absorbed = listAbsorbedEntries(queue, entry.write);
   const write = absorbed.reduceRight(
     (merged, earlier) => mergeWrites(earlier.write, merged),
     entry.write,
