@@ -1,65 +1,82 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useId,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, spacing } from '../theme';
-import { IconButton } from './IconButton';
-import { Row } from './Row';
-import { Text } from './Text';
+import { SheetPanel, type SheetContent } from './SheetPanel';
 
-export interface SheetFrameProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+/** In opening order. */
+type SheetsById = Record<string, SheetContent>;
+type SetSheets = Dispatch<SetStateAction<SheetsById>>;
 
-/** The modal panel that `Sheet` and `ConfirmDialog` share. */
-export function SheetFrame({ title, onClose, children }: SheetFrameProps) {
+const NestedSheetsContext = createContext<SetSheets | null>(null);
+
+/** Draws `sheet` and every sheet nested in it. */
+function SheetModal({ sheet }: { sheet: SheetContent }) {
   const insets = useSafeAreaInsets();
+  const [nestedSheets, setNestedSheets] = useState<SheetsById>({});
+  const topSheet = Object.values(nestedSheets).at(-1) ?? sheet;
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
+      aria-label={topSheet.title}
+      onRequestClose={topSheet.onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
-          <Row justify="space-between" style={styles.header}>
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
-          </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        </View>
+        <NestedSheetsContext value={setNestedSheets}>
+          <View style={styles.fill}>
+            <SheetPanel {...sheet} isCovered={sheet !== topSheet} />
+            {Object.entries(nestedSheets).map(([id, nestedSheet]) => (
+              <SheetPanel key={id} {...nestedSheet} isCovered={nestedSheet !== topSheet} />
+            ))}
+          </View>
+        </NestedSheetsContext>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  overlay: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    backgroundColor: colors.scrim,
-  },
-  sheet: {
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    flexShrink: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-    backgroundColor: colors.card,
-  },
-  header: { padding: spacing.sm, paddingLeft: spacing.lg },
-  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-});
+/** Passes `sheet` to the enclosing `SheetModal` for as long as it is mounted. */
+function SheetPortal({ sheet, setSheets }: { sheet: SheetContent; setSheets: SetSheets }) {
+  const id = useId();
+
+  useLayoutEffect(() => {
+    setSheets((sheets) => ({ ...sheets, [id]: sheet }));
+  }, [id, sheet, setSheets]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setSheets(({ [id]: _closedSheet, ...openSheets }) => openSheets);
+  }, [id, setSheets]);
+
+  return null;
+}
+
+/**
+ * The frame that `Sheet` and `ConfirmDialog` share. Nested frames use one native modal: when two
+ * unmount together, iOS dismisses only the inner one, and the outer one then blocks every touch.
+ */
+export function SheetFrame(sheet: SheetContent) {
+  const setSheets = use(NestedSheetsContext);
+  return setSheets ? (
+    <SheetPortal sheet={sheet} setSheets={setSheets} />
+  ) : (
+    <SheetModal sheet={sheet} />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
