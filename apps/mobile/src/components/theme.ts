@@ -47,6 +47,9 @@ export const fonts = {
   condensed: 'BarlowCondensed_600SemiBold',
 } as const;
 
+/** Limits on the system text size. iOS goes up to 3.6 times, where a title fills the screen. */
+export const maxFontScales = { body: 2, headline: 1.5 } as const;
+
 export const textVariants = {
   display: {
     fontFamily: fonts.condensed,

@@ -11,6 +11,7 @@ export function ChartList<Item>(props: FlatListProps<Item>) {
     <FlatList
       initialNumToRender={FIRST_SCREEN_CARD_COUNT}
       windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenContentStyle}
       {...props}
     />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { Column } from './Column';
 import { Text } from './Text';
 
@@ -15,6 +16,7 @@ export function Field({
   errorMessage,
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(errorMessage ? `${label}: ${errorMessage}` : null);
   const note = errorMessage ?? hint;
   return (
     <Column gap="xs">

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { colors, fonts, radii, sizes, spacing } from '../theme';
+import { colors, fonts, maxFontScales, radii, sizes, spacing } from '../theme';
 
 export interface InputProps extends Omit<TextInputProps, 'onChange'> {
   /** Spoken, not shown. */
@@ -15,6 +15,7 @@ export function Input({ label, onChange, isInvalid, style, ...props }: InputProp
     <TextInput
       aria-label={label}
       keyboardAppearance="dark"
+      maxFontSizeMultiplier={maxFontScales.body}
       placeholderTextColor={colors.muted}
       selectionColor={colors.accent}
       // On iOS this adds a Done button to number pads, which have no return key.

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/use-announcement';
 import { radii, spacing, tones, type Tone } from '../theme';
 import { Column } from './Column';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, title, tone = 'neutral', children }: NoticeProps) {
+  useAnnouncement(tone === 'red' ? message : null);
   if (!message) return null;
   const { color, backgroundColor } = tones[tone];
   return (

@@ -22,6 +22,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
     <FlatList
       data={records}
       windowSize={WINDOW_SIZE}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenContentStyle}
       ListHeaderComponent={header}
       renderItem={({ item }) => (

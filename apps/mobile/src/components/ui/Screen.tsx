@@ -21,10 +21,16 @@ interface ScreenProps extends ScreenHeaderProps {
 /** The page frame. It owns the safe-area insets and keyboard avoidance. */
 export function Screen({ footer, isScrollable = true, children, ...header }: ScreenProps) {
   const insets = useSafeAreaInsets();
-  const bottomPadding = { paddingBottom: spacing.lg + (use(HasTabBarContext) ? 0 : insets.bottom) };
+  const bottomInset = use(HasTabBarContext) ? 0 : insets.bottom;
+  const bottomPadding = { paddingBottom: spacing.lg + bottomInset };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which is already padded.
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       <ScreenHeader {...header} />
       {use(StatusBannerContext)}
       {isScrollable ? (
@@ -36,12 +42,7 @@ export function Screen({ footer, isScrollable = true, children, ...header }: Scr
           {children}
         </ScrollView>
       ) : (
-        <View
-          style={[
-            styles.screen,
-            footer ? null : { paddingBottom: bottomPadding.paddingBottom - spacing.lg },
-          ]}
-        >
+        <View style={[styles.screen, footer ? null : { paddingBottom: bottomInset }]}>
           {children}
         </View>
       )}

@@ -26,7 +26,12 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'onAccent' : 'muted'} numberOfLines={1}>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onAccent' : 'muted'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {option.label}
             </Text>
           </Touchable>

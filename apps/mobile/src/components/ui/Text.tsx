@@ -1,5 +1,12 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, textVariants, type ColorName, type TextVariant } from '../theme';
+import {
+  colors,
+  fonts,
+  maxFontScales,
+  textVariants,
+  type ColorName,
+  type TextVariant,
+} from '../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -8,8 +15,10 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: TextProps) {
+  const isHeadline = textVariants[variant].fontFamily === fonts.condensed;
   return (
     <NativeText
+      maxFontSizeMultiplier={isHeadline ? maxFontScales.headline : maxFontScales.body}
       {...props}
       style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { colors, radii, spacing } from '../theme';
@@ -9,7 +9,7 @@ const TOAST_DURATION_MS = 2500;
 const TOAST_CONFIG: ToastConfig = {
   success: ({ text1, isVisible, onPress }) =>
     isVisible ? (
-      <Pressable role="status" aria-live="polite" onPress={onPress} style={styles.toast}>
+      <Pressable role="status" onPress={onPress} style={styles.toast}>
         <Text variant="bodyStrong" color="onAccent" align="center">
           {text1}
         </Text>
@@ -19,6 +19,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function showToast(message: string): void {
   Toast.show({ text1: message });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function ToastHost() {
