@@ -46,6 +46,10 @@ describe('Android', () => {
     expect(JSON.stringify(manifest)).toContain('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE');
   });
 
+  test('does not ask to draw over other apps', () => {
+    expect(permissions).not.toContain('SYSTEM_ALERT_WINDOW');
+  });
+
   test('targets the minimum SDK that Health Connect requires', () => {
     expect(android.gradleProperties).toContainEqual(
       expect.objectContaining({ key: 'android.minSdkVersion', value: '26' }),

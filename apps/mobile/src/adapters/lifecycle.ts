@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 import type { Lifecycle } from '../ports/platform';
 
@@ -7,9 +7,13 @@ export const lifecycle: Lifecycle = {
     const appSubscription = AppState.addEventListener('change', (appState) =>
       listener(appState === 'active' ? 'foreground' : 'background'),
     );
-    const networkSubscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected ? 'online' : 'offline'),
-    );
+    let lastState: NetworkState = {};
+    const networkSubscription = addNetworkStateListener((state) => {
+      // Android repeats the state for each change of signal strength, and 'online' starts a sync.
+      if (state.type === lastState.type && state.isConnected === lastState.isConnected) return;
+      lastState = state;
+      listener(state.isConnected ? 'online' : 'offline');
+    });
     return () => {
       appSubscription.remove();
       networkSubscription.remove();

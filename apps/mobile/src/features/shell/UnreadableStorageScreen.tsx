@@ -1,11 +1,24 @@
+import { useEffect } from 'react';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useSessionManager } from '../../session/context';
+import { usePorts, useSessionManager } from '../../session/context';
 
 export function UnreadableStorageScreen() {
-  const restore = useAsyncAction(useSessionManager().restore);
+  const { lifecycle } = usePorts();
+  const sessionManager = useSessionManager();
+  const restore = useAsyncAction(sessionManager.restore);
+
+  // iOS can launch the app before the first unlock, when storage is still encrypted.
+  useEffect(
+    () =>
+      lifecycle.subscribe((event) => {
+        if (event === 'foreground') void sessionManager.restore();
+      }),
+    [lifecycle, sessionManager],
+  );
+
   return (
     <Screen title="Muster">
       <EmptyState
