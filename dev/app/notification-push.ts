@@ -15,6 +15,8 @@ function mapTrigger({ trigger }: LocalNotice): Notifications.NotificationTrigger
   }
 }
 
+let hasRequestedPermission = false;
+
 const notificationPush: Push = {
   async register() {
     // Android shows no permission prompt until a channel exists.
@@ -23,7 +25,9 @@ const notificationPush: Push = {
       importance: Notifications.AndroidImportance.HIGH,
     });
     let permission = await Notifications.getPermissionsAsync();
-    if (permission.status === Notifications.PermissionStatus.UNDETERMINED) {
+    // Android 13 and later report `denied`, not `undetermined`, before the first request.
+    if (!permission.granted && permission.canAskAgain && !hasRequestedPermission) {
+      hasRequestedPermission = true;
       permission = await Notifications.requestPermissionsAsync();
     }
     return permission.granted ? 'granted' : 'denied';
