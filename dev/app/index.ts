@@ -1,11 +1,20 @@
+import { createVendorSources } from '@muster/health/vendor-sources';
 import { commonAdapters } from '@muster/mobile/adapters/index';
 import { startApp } from '@muster/mobile/start';
-import { accountStandIns } from './account-stand-ins';
-import { deviceStandIns } from './device-stand-ins';
+import { Platform } from 'react-native';
+import { createDeniablePhotoLibrary } from './deniable-photo-library';
+import { localBilling } from './local-billing';
+import { createNotificationPush } from './notification-push';
+import { createSeededAppleHealth } from './seeded-apple-health';
+import { createToastPush } from './toast-push';
+
+const { storage, photoLibrary } = commonAdapters;
 
 startApp({
   ...commonAdapters,
-  ...accountStandIns,
-  ...deviceStandIns,
+  billing: localBilling,
+  push: Platform.OS === 'web' ? createToastPush() : createNotificationPush(),
+  photoLibrary: createDeniablePhotoLibrary(photoLibrary, storage),
+  createHealthSources: (api) => [...createVendorSources(api), createSeededAppleHealth(storage)],
   crashReporter: { recordError: (error) => console.error(error) },
 });

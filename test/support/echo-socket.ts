@@ -1,5 +1,5 @@
 import type { Message, NewMessage } from '@muster/core/chat/message';
-import type { ChatPorts } from '@muster/mobile/ports/chat';
+import type { Ports } from '@muster/mobile/ports/index';
 
 export function createMessage(fields: Partial<Message> & { position: number }): Message {
   return {
@@ -31,7 +31,7 @@ export function createEchoServer(senderId: string | null = null) {
     return createMessage({ id, roomId, text, position, senderId });
   }
 
-  const openChatSocket: ChatPorts['openChatSocket'] = (_url, handlers) => {
+  const openChatSocket: Ports['openChatSocket'] = (_url, handlers) => {
     const socket = {
       isClosed: false,
       /** Simulates a connection that died without closing. */

@@ -1,15 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
-import { accountAdapters } from './account';
 import { getApiUrl } from './api-url';
-import { chatAdapters } from './chat';
-import { importAdapters } from './imports';
+import { authorizeWithApple } from './apple-authorization';
+import { registerBackgroundSync } from './background-task';
+import { openChatSocket } from './chat-socket';
 import { lifecycle } from './lifecycle';
-import { syncAdapters } from './sync';
+import { photoLibrary } from './photo-library';
+import { pickFile } from './pick-file';
+import { deleteSharedFiles, shareFile } from './share-file';
+import { shareText } from './share-text';
 import { tokenStorage } from './token-storage';
-import { videoAdapters } from './videos';
-import { workoutAdapters } from './workout';
+import { videoFiles } from './video-files';
+import { workoutFeedback } from './workout-feedback';
 
 /** The adapters that every entry point hands in. */
 export const commonAdapters = {
@@ -20,10 +23,14 @@ export const commonAdapters = {
   lifecycle,
   getCurrentTime: () => new Date(),
   createUuid: randomUUID,
-  ...accountAdapters,
-  ...chatAdapters,
-  ...importAdapters,
-  ...syncAdapters,
-  ...videoAdapters,
-  ...workoutAdapters,
+  videoFiles,
+  photoLibrary,
+  workoutFeedback,
+  authorizeWithApple,
+  registerBackgroundSync,
+  openChatSocket,
+  pickFile,
+  shareText,
+  shareFile,
+  deleteSharedFiles,
 } satisfies Partial<Ports>;

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { TextFile } from '../ports/account';
+import type { TextFile } from '../ports/files';
 
 function getShareDirectory(): Directory {
   return new Directory(Paths.cache, 'shared-files');

@@ -1,4 +1,4 @@
-import type { TextFile } from '../ports/account';
+import type { TextFile } from '../ports/files';
 
 const objectUrls: string[] = [];
 

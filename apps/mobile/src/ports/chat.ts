@@ -29,10 +29,3 @@ export interface PhotoLibrary {
   /** Removes converted and downloaded photos. */
   clearCache(): Promise<void>;
 }
-
-export interface ChatPorts {
-  openChatSocket: (url: string, handlers: ChatSocketHandlers) => ChatSocket;
-  photoLibrary: PhotoLibrary;
-  /** Opens the share sheet, or copies `text` where there is none. */
-  shareText: (text: string) => Promise<'shared' | 'copied'>;
-}

@@ -7,8 +7,3 @@ export interface VideoFiles {
   download(name: string, url: string, signal: AbortSignal): Promise<void>;
   remove(name: string): void;
 }
-
-export interface VideoPorts {
-  /** Absent in a browser, which has only its HTTP cache. */
-  videoFiles?: VideoFiles;
-}

@@ -6,7 +6,3 @@ export interface WorkoutFeedback {
   playHaptic(cue: Cue | 'tap'): Promise<void>;
   setKeepAwake(isActive: boolean): Promise<void>;
 }
-
-export interface WorkoutPorts {
-  workoutFeedback: WorkoutFeedback;
-}

@@ -4,7 +4,7 @@ import {
   exportLogsEndpoint,
 } from '@muster/core/accounts/endpoints';
 import type { ApiClient } from '@muster/core/api/endpoint';
-import type { TextFile } from '../../ports/account';
+import type { TextFile } from '../../ports/files';
 import { selectToday } from '../../store/app-slice';
 import type { AppThunk } from '../../store/types';
 

@@ -8,7 +8,7 @@ import {
 } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
-import type { WorkoutPorts } from '../ports/workout';
+import type { WorkoutFeedback } from '../ports/workout';
 
 const KEEP_AWAKE_TAG = 'workout-clock';
 
@@ -45,17 +45,15 @@ async function playSound(cue: Cue): Promise<void> {
   player.play();
 }
 
-export const workoutAdapters: WorkoutPorts = {
-  workoutFeedback: {
-    playSound,
-    async playHaptic(cue) {
-      if (!isOutputBlocked()) await HAPTICS[cue]();
-    },
-    async setKeepAwake(isActive) {
-      // The system refuses a wake lock in the background or on low battery, which is not an error.
-      await Promise.allSettled([
-        isActive ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
-      ]);
-    },
+export const workoutFeedback: WorkoutFeedback = {
+  playSound,
+  async playHaptic(cue) {
+    if (!isOutputBlocked()) await HAPTICS[cue]();
+  },
+  async setKeepAwake(isActive) {
+    // The system refuses a wake lock in the background or on low battery, which is not an error.
+    await Promise.allSettled([
+      isActive ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    ]);
   },
 };

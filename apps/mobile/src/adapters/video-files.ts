@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { VideoFiles, VideoPorts } from '../ports/videos';
+import type { VideoFiles } from '../ports/videos';
 
 function createVideoFiles(): VideoFiles {
   // The system may empty the cache directory while the athlete has no signal.
@@ -23,5 +23,4 @@ function createVideoFiles(): VideoFiles {
   };
 }
 
-export const videoAdapters: VideoPorts =
-  Platform.OS === 'web' ? {} : { videoFiles: createVideoFiles() };
+export const videoFiles = Platform.OS === 'web' ? undefined : createVideoFiles();
