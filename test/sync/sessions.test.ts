@@ -102,14 +102,16 @@ test("a refresh that returns after the next user's sign-in is discarded", async 
 }) => {
   const nextAthlete = await createAthlete(server);
   expireAccessToken(phone);
-  interceptRequests(phone, REFRESH_ROUTE, async (send) => {
+  const handleRefresh = vi.fn(async (send) => {
     const response = await send({ signal: undefined });
     await phone.session.services.endSession('signed_out');
     await phone.signIn(nextAthlete);
     return response;
   });
+  interceptRequests(phone, REFRESH_ROUTE, handleRefresh);
 
   await phone.synchronize();
+  await vi.waitFor(() => expect(handleRefresh).toHaveResolved(), { timeout: 10_000 });
   await phone.relaunch();
 
   expect(phone.session.services.userId).toBe(nextAthlete.id);
