@@ -2,7 +2,7 @@ import { START_MS, STEPS, createBlock, createTestDraft } from '@muster/test/work
 import { describe, expect, test } from 'vitest';
 import { WEIGHT_UNITS, convertToDisplay, convertToStored } from '../units/units';
 import { completeSet } from './draft-sets';
-import { findBestEstimate, findExerciseEstimate, isRecordEstimate } from './max-estimate';
+import { findBestEstimate, indexExerciseEstimates, isRecordEstimate } from './max-estimate';
 import { formatPlatesPerSide } from './plates';
 import { indexPreviousSets } from './previous-sets';
 
@@ -47,9 +47,8 @@ describe('the Epley estimate', () => {
       (updated, exerciseId) => completeSet(updated, { exerciseId, setIndex: 0 }, START_MS),
       createTestDraft([createBlock([STEPS.squat, { ...STEPS.squat, pctOfMax: 50 }])]),
     );
-    expect([0, 1].map((id) => findExerciseEstimate(draft, id, 'metric')?.valueKg)).toEqual([
-      undefined,
-      122.5,
+    expect([...indexExerciseEstimates(draft.exercises, 'metric')]).toMatchObject([
+      [1, { valueKg: 122.5 }],
     ]);
   });
 

@@ -1,11 +1,11 @@
-import { sortBy } from '../lib/arrays';
+import { groupBy, sortBy } from '../lib/arrays';
 import type { LocalDate } from '../lib/dates';
 import { roundHalfUp } from '../lib/math';
-import type { WorkoutDraft } from '../training/draft';
+import type { Exercise } from '../training/draft';
 import type { SetValues } from '../training/log';
 import { maxSchema, type Max } from '../training/max';
 import { WEIGHT_UNITS, convertToDisplay, convertToStored, type UnitSystem } from '../units/units';
-import { findExercise, isSetCompleted } from './draft-queries';
+import { isSetCompleted } from './draft-queries';
 
 const MAX_EPLEY_REPS = 10;
 const EPLEY_DIVISOR = 30;
@@ -31,18 +31,23 @@ export function findBestEstimate(sets: readonly SetValues[], units: UnitSystem) 
   return sortBy(estimates, ({ valueKg }) => valueKg).at(-1);
 }
 
-/** A movement that appears twice in a workout is offered once, under the last of its started exercises. */
-export function findExerciseEstimate(draft: WorkoutDraft, exerciseId: number, units: UnitSystem) {
-  const movementId = findExercise(draft, exerciseId)?.step.movementId;
-  const startedExercises = draft.exercises.filter(
-    ({ step, sets }) => step.movementId === movementId && sets.some(isSetCompleted),
-  );
-  if (startedExercises.at(-1)?.id !== exerciseId) return undefined;
-  const completedSets = startedExercises.flatMap(({ sets }) => sets.filter(isSetCompleted));
-  return findBestEstimate(
-    completedSets.map(({ values }) => values),
-    units,
-  );
+/**
+ * Maps exercise ids to the estimate that is offered under them. A movement that appears twice in a
+ * workout is offered once, under the last of its started exercises.
+ */
+export function indexExerciseEstimates(exercises: readonly Exercise[], units: UnitSystem) {
+  const startedExercises = exercises.filter(({ sets }) => sets.some(isSetCompleted));
+  const estimates = new Map<number, MaxEstimate>();
+  for (const group of groupBy(startedExercises, ({ step }) => step.movementId).values()) {
+    const completedSets = group.flatMap(({ sets }) => sets.filter(isSetCompleted));
+    const estimate = findBestEstimate(
+      completedSets.map(({ values }) => values),
+      units,
+    );
+    const lastExercise = group.at(-1);
+    if (estimate && lastExercise) estimates.set(lastExercise.id, estimate);
+  }
+  return estimates;
 }
 
 /** True when the estimate beats every one of `maxes`, other than its own saved copy. */

@@ -1,5 +1,6 @@
-import { findExerciseEstimate } from '@muster/core/player/max-estimate';
+import { indexExerciseEstimates } from '@muster/core/player/max-estimate';
 import type { Exercise } from '@muster/core/training/draft';
+import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../../store/hooks';
 import type { RootState } from '../../../store/types';
@@ -8,9 +9,14 @@ import { selectMovementsById } from '../../programs/selectors';
 import { MaxOffer } from '../MaxOffer';
 import { selectOpenDraft } from '../selectors';
 
+const selectEstimates = createSelector(
+  [(state: RootState) => selectOpenDraft(state).exercises, selectUnits],
+  indexExerciseEstimates,
+);
+
 function selectEstimate(state: RootState, { id, step }: Exercise) {
   if (!selectMovementsById(state).get(step.movementId)?.isMaxTracked) return undefined;
-  return findExerciseEstimate(selectOpenDraft(state), id, selectUnits(state));
+  return selectEstimates(state).get(id);
 }
 
 export function ExerciseMaxOffer({ exercise }: { exercise: Exercise }) {

@@ -5,7 +5,6 @@ import type { DraftSet } from '@muster/core/training/draft';
 import type { LoggedSet, SetField } from '@muster/core/training/log';
 import type { PrescribedStep } from '@muster/core/training/prescription';
 import { View } from 'react-native';
-import { Column } from '../../../components/ui/Column';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -75,7 +74,7 @@ export function SetRow({
   }
 
   return (
-    <Column gap="xs">
+    <>
       <Row gap="xs">
         <Text aria-hidden variant="bodyStrong" align="center" style={columnStyles.number}>
           {setIndex + 1}
@@ -95,6 +94,6 @@ export function SetRow({
         <TickButton label={label} status={status} onTick={tickSet} onUntick={untickSet} />
       </Row>
       <SetError message={errorMessage} />
-    </Column>
+    </>
   );
 }

@@ -65,7 +65,7 @@ export function SetTable({ exercise, isMain, isActive }: ExerciseBodyProps) {
   const nextSetIndex = isActive ? sets.findIndex((set) => !isSetCompleted(set)) : -1;
 
   return (
-    <Column>
+    <>
       <Column gap="sm">
         <HeadingRow fields={fields} hasPreviousColumn={hasPreviousColumn} />
         {sets.map((set, setIndex) => (
@@ -88,7 +88,7 @@ export function SetTable({ exercise, isMain, isActive }: ExerciseBodyProps) {
         <Divider />
       </Column>
       <SetTableFooter exercise={exercise} />
-    </Column>
+    </>
   );
 }
 
