@@ -10,7 +10,6 @@ import { animationSchema, type Animation } from './animation/schema';
 /** Increment it when a change to the rig, the scene or the renderer should replace every clip. */
 const RENDERER_VERSION = 1;
 const MOVEMENTS_DIRECTORY = fileURLToPath(new URL('../../../content/movements', import.meta.url));
-const ANIMATION_FILE = 'animation.yaml';
 const MAX_CUE_COUNT = 4;
 
 const captionsSchema = z.object({
@@ -36,7 +35,7 @@ function readYamlFile<Schema extends z.ZodType>(file: string, schema: Schema) {
 
 export function listAnimatedMovementIds(): string[] {
   return readdirSync(MOVEMENTS_DIRECTORY)
-    .filter((id) => existsSync(path.join(MOVEMENTS_DIRECTORY, id, ANIMATION_FILE)))
+    .filter((id) => existsSync(path.join(MOVEMENTS_DIRECTORY, id, MOVEMENT_MEDIA_FILES.animation)))
     .sort();
 }
 
@@ -46,7 +45,10 @@ export function readAnimatedMovement(
 ): AnimatedMovement {
   const resolveFile = (name: string) => path.join(directory, id, name);
   const captions = readYamlFile(resolveFile('movement.yaml'), captionsSchema).data;
-  const { source, data: animation } = readYamlFile(resolveFile(ANIMATION_FILE), animationSchema);
+  const { source, data: animation } = readYamlFile(
+    resolveFile(MOVEMENT_MEDIA_FILES.animation),
+    animationSchema,
+  );
   const renderInputs = JSON.stringify([
     RENDERER_VERSION,
     captions,

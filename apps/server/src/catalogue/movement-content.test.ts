@@ -64,7 +64,7 @@ test('two movements with one id are refused', async () => {
   await cp(resolveFile('.'), resolveFile('../copy'), { recursive: true });
 
   await expect(readSquat(contentDirectory)).rejects.toThrow(
-    'copy/movement.yaml:1: id: Another movement',
+    `copy/movement.yaml:1: id: Duplicate id: ${resolveFile('movement.yaml')}`,
   );
 });
 

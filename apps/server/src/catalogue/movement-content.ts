@@ -5,10 +5,9 @@ import { movementSchema, type Movement } from '@muster/core/catalogue/movement';
 import { ANIMATED_VIDEO_TAG, MOVEMENT_MEDIA_FILES } from '@muster/core/media/movement-media';
 import { movements } from '@muster/db/schema/catalogue';
 import { z } from 'zod';
-import { listContentFiles, openContentFile } from '../content/content-file';
+import { createIdRegistry, listContentFiles, openContentFile } from '../content/content-file';
 import type { ContentSection } from '../content/content-section';
 import { replaceContent } from '../content/content-table';
-import { OperatorError } from '../lib/errors';
 import { readContentMedia, saveContentMedia, type ContentMedia } from '../media/content-media';
 
 const movementFileSchema = z.strictObject({
@@ -18,13 +17,19 @@ const movementFileSchema = z.strictObject({
 
 /** The video is required and the poster is optional. */
 async function readMovementMedia(directory: string) {
-  const video = await readContentMedia(path.join(directory, MOVEMENT_MEDIA_FILES.video));
+  const video = await readContentMedia(path.join(directory, MOVEMENT_MEDIA_FILES.video), 'video');
   const posterFile = path.join(directory, MOVEMENT_MEDIA_FILES.poster);
   return {
     video,
-    poster: existsSync(posterFile) ? await readContentMedia(posterFile) : null,
+    poster: existsSync(posterFile) ? await readContentMedia(posterFile, 'image') : null,
     isAnimated: (await readFile(video.file)).includes(ANIMATED_VIDEO_TAG),
   };
+}
+
+function listMovementFiles(movementFile: string): string[] {
+  const directory = path.dirname(movementFile);
+  const mediaFiles = Object.values(MOVEMENT_MEDIA_FILES).map((name) => path.join(directory, name));
+  return [movementFile, ...mediaFiles];
 }
 
 export async function readMovements(directory: string): Promise<ContentSection<Movement>> {
@@ -32,17 +37,14 @@ export async function readMovements(directory: string): Promise<ContentSection<M
     path.join(directory, 'movements'),
     /movement\.(ya?ml|json)$/,
   );
+  const registerId = createIdRegistry();
   const items: Movement[] = [];
   const mediaFiles: ContentMedia[] = [];
 
   for (const file of files) {
     const contentFile = await openContentFile(file);
     const movement = contentFile.parse(movementFileSchema);
-    if (items.some(({ id }) => id === movement.id)) {
-      throw new OperatorError(
-        contentFile.formatProblem(['id'], `Another movement has the id "${movement.id}".`),
-      );
-    }
+    registerId(contentFile, movement.id);
     const { video, poster, isAnimated } = await readMovementMedia(path.dirname(file));
     items.push({ ...movement, videoUrl: video.url, posterUrl: poster?.url ?? null, isAnimated });
     mediaFiles.push(video, ...(poster ? [poster] : []));
@@ -50,6 +52,7 @@ export async function readMovements(directory: string): Promise<ContentSection<M
 
   return {
     items,
+    files: files.flatMap(listMovementFiles),
     async save(tx) {
       await saveContentMedia(tx, mediaFiles);
       return replaceContent(tx, movements, items);

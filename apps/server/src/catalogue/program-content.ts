@@ -3,11 +3,15 @@ import type { Movement } from '@muster/core/catalogue/movement';
 import type { Program } from '@muster/core/catalogue/program';
 import { reviewProgression, type Review } from '@muster/core/catalogue/progression/review';
 import { programs } from '@muster/db/schema/catalogue';
-import { listContentFiles, openContentFile, type ContentFile } from '../content/content-file';
+import {
+  createIdRegistry,
+  listContentFiles,
+  openContentFile,
+  type ContentFile,
+} from '../content/content-file';
 import type { ContentSection } from '../content/content-section';
 import { replaceContent } from '../content/content-table';
-import { OperatorError } from '../lib/errors';
-import { readLibrary, type Library } from './program-format/library';
+import { listLibraryFiles, readLibrary, type Library } from './program-format/library';
 import { parseProgramFile } from './program-format/program-file';
 
 /** Matches only the directory's own files, which leaves out `library/`. */
@@ -38,27 +42,24 @@ export async function readPrograms(
   movements: readonly Movement[],
 ): Promise<ContentSection<Program> & { reviewed: ReviewedProgram[] }> {
   const programsDirectory = path.join(directory, 'programs');
+  const libraryDirectory = path.join(programsDirectory, 'library');
+  const programFiles = await listContentFiles(programsDirectory, PROGRAM_FILE_PATTERN);
   const movementsById = new Map(movements.map((movement) => [movement.id, movement]));
-  const pathsById = new Map<string, string>();
+  const registerId = createIdRegistry();
   const reviewed: ReviewedProgram[] = [];
   let library: Library | undefined;
 
-  for (const filePath of await listContentFiles(programsDirectory, PROGRAM_FILE_PATTERN)) {
-    library ??= await readLibrary(path.join(programsDirectory, 'library'), movementsById);
+  for (const filePath of programFiles) {
+    library ??= await readLibrary(libraryDirectory, movementsById);
     const file = await openContentFile(filePath);
     const { program, waivers } = parseProgramFile(file, library);
-
-    const otherPath = pathsById.get(program.id);
-    if (otherPath) {
-      const cause = `Duplicate id: ${otherPath} also has "${program.id}".`;
-      throw new OperatorError(file.formatProblem(['id'], cause));
-    }
-    pathsById.set(program.id, filePath);
+    registerId(file, program.id);
 
     const review = reviewProgression(program, waivers, movementsById);
     reviewed.push({ program, review, problems: listProgressionProblems(file, review) });
   }
 
   const items = reviewed.map(({ program }) => program);
-  return { items, reviewed, save: (tx) => replaceContent(tx, programs, items) };
+  const files = [...programFiles, ...listLibraryFiles(libraryDirectory)];
+  return { items, files, reviewed, save: (tx) => replaceContent(tx, programs, items) };
 }

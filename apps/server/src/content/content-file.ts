@@ -1,12 +1,16 @@
+import { statSync } from 'node:fs';
 import { readFile, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { LineCounter, isMap, isNode, isScalar, parseDocument, visit, type Document } from 'yaml';
 import { z } from 'zod';
 import { OperatorError } from '../lib/errors';
 
+const HIDDEN_PATH_PATTERN = /(^|[/\\])\./;
+
 type KeyPath = readonly PropertyKey[];
 
 export interface ContentFile {
+  path: string;
   /** Throws an `OperatorError` with one line for each problem. */
   parse<Schema extends z.ZodType>(schema: Schema): z.output<Schema>;
   /** Returns `file:line: key.path: cause`. */
@@ -93,6 +97,7 @@ export async function openContentFile(file: string): Promise<ContentFile> {
   }
 
   return {
+    path: file,
     formatProblem,
     parse(schema) {
       const result = schema.safeParse(document.toJS(), CONTENT_PARSE_OPTIONS);
@@ -105,6 +110,19 @@ export async function openContentFile(file: string): Promise<ContentFile> {
   };
 }
 
+/** Returns a function that records a file's `id`, and throws if an earlier file has the same one. */
+export function createIdRegistry(): (file: ContentFile, id: string) => void {
+  const pathsById = new Map<string, string>();
+  return (file, id) => {
+    const otherPath = pathsById.get(id);
+    if (otherPath) {
+      const cause = `Duplicate id: ${otherPath} also has "${id}".`;
+      throw new OperatorError(file.formatProblem(['id'], cause));
+    }
+    pathsById.set(id, file.path);
+  };
+}
+
 export async function readContentFile<Schema extends z.ZodType>(
   file: string,
   schema: Schema,
@@ -113,8 +131,8 @@ export async function readContentFile<Schema extends z.ZodType>(
 }
 
 /**
- * Lists the files under `directory` whose relative path matches `pattern`, sorted. Hidden files,
- * such as editors' lock files, are left out.
+ * Lists the files under `directory` whose relative path matches `pattern`, sorted. Hidden files
+ * and directories, such as editors' lock files and `.git`, are left out.
  */
 export async function listContentFiles(directory: string, pattern: RegExp): Promise<string[]> {
   const names = await readdir(directory, { recursive: true }).catch(
@@ -123,7 +141,8 @@ export async function listContentFiles(directory: string, pattern: RegExp): Prom
     },
   );
   return names
-    .filter((name) => pattern.test(name) && !path.basename(name).startsWith('.'))
+    .filter((name) => pattern.test(name) && !HIDDEN_PATH_PATTERN.test(name))
     .sort()
-    .map((name) => path.join(directory, name));
+    .map((name) => path.join(directory, name))
+    .filter((file) => !statSync(file, { throwIfNoEntry: false })?.isDirectory());
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { cp, rename, rm } from 'node:fs/promises';
+import path from 'node:path';
 import { test as apiTest } from '@muster/test/api-test';
 import { createContentCopy } from '@muster/test/catalogue';
 import { createLogVersion } from '@muster/test/records';
@@ -54,6 +55,20 @@ test('a removed program leaves the list but stays readable', async ({ content, a
   expect(await content.load()).toEqual(['programs: archived twelve-mile-ruck']);
   expect((await athlete.request('GET', '/programs')).body.items).toEqual([]);
   expect((await athlete.request('GET', PROGRAM_PATH)).status).toBe(200);
+});
+
+test('a misnamed file is refused instead of archiving its program', async ({ content }) => {
+  await rename(content.programFile, `${content.programFile}.txt`);
+
+  await expect(content.load()).rejects.toThrow(
+    `${content.programFile}.txt: Nothing uses this file.`,
+  );
+});
+
+test('files in a hidden directory are ignored', async ({ content }) => {
+  await cp(content.programFile, path.join(content.directory, '.drafts/program.yaml'));
+
+  expect(await content.load()).toEqual([]);
 });
 
 test('a log of a workout that was removed meanwhile is accepted', async ({ content, athlete }) => {

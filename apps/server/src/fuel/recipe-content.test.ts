@@ -5,8 +5,8 @@ import { recipeCategorySchema } from '@muster/core/fuel/recipe';
 import { groupBy } from '@muster/core/lib/arrays';
 import { runTransaction } from '@muster/db/client';
 import { test } from '@muster/test/api-test';
+import { createImage } from '@muster/test/chat';
 import { RECIPE_FIELDS } from '@muster/test/fuel';
-import sharp from 'sharp';
 import { describe, expect, onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
 import { DEFAULT_CONTENT_DIRECTORY } from '../content/load';
@@ -55,12 +55,22 @@ describe('the check', () => {
 
   test('refuses two recipes with one id', async () => {
     await expect(readFiles({ 'a.yaml': formatRecipe(), 'b.yaml': formatRecipe() })).rejects.toThrow(
-      'b.yaml:1: id: Duplicate id',
+      /b\.yaml:1: id: Duplicate id: .*a\.yaml/,
     );
   });
 
   test('refuses a missing image', async () => {
     await expect(readRecipe({ image: 'stew.png' })).rejects.toThrow('stew.png');
+  });
+
+  test.for(['IMG_1.JPG', 'stew.jpeg'])('accepts an image named %s', async (image) => {
+    const bytes = await createImage().jpeg().toBuffer();
+    const { items } = await readFiles({ 'stew.yaml': formatRecipe({ image }), [image]: bytes });
+    expect(items[0].imageUrl).toMatch(/\.jpe?g$/);
+  });
+
+  test('refuses a video as the image', async () => {
+    await expect(readRecipe({ image: 'stew.mp4' })).rejects.toThrow('must be one of .jpg');
   });
 
   test('refuses an image in another directory', async () => {
@@ -72,9 +82,7 @@ test('a loaded image is served without a token at the imageUrl of its recipe', a
   server,
   athlete,
 }) => {
-  const image = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
+  const image = await createImage().png().toBuffer();
   const section = await readFiles({
     'stew.yaml': formatRecipe({ image: 'stew.png' }),
     'stew.png': image,

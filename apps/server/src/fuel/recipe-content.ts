@@ -2,10 +2,9 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { recipeFileSchema, type Recipe } from '@muster/core/fuel/recipe';
 import { recipes } from '@muster/db/schema/recipes';
-import { listContentFiles, openContentFile } from '../content/content-file';
+import { createIdRegistry, listContentFiles, openContentFile } from '../content/content-file';
 import type { ContentSection } from '../content/content-section';
 import { replaceContent } from '../content/content-table';
-import { OperatorError } from '../lib/errors';
 import { readContentMedia, saveContentMedia, type ContentMedia } from '../media/content-media';
 
 const RECIPE_FILE_PATTERN = /\.(ya?ml|json)$/i;
@@ -20,28 +19,26 @@ async function listRecipeFiles(directory: string): Promise<string[]> {
 
 /** Throws an `OperatorError` at the first invalid recipe or image. */
 export async function readRecipes(directory: string): Promise<ContentSection<Recipe>> {
-  const recipesById = new Map<string, Recipe>();
+  const recipeFiles = await listRecipeFiles(directory);
+  const registerId = createIdRegistry();
+  const items: Recipe[] = [];
   const images: ContentMedia[] = [];
 
-  for (const filePath of await listRecipeFiles(directory)) {
+  for (const filePath of recipeFiles) {
     const file = await openContentFile(filePath);
     const { image: imageName, ...recipe } = file.parse(recipeFileSchema);
-    if (recipesById.has(recipe.id)) {
-      throw new OperatorError(
-        file.formatProblem(['id'], `Duplicate id: another recipe has "${recipe.id}".`),
-      );
-    }
+    registerId(file, recipe.id);
 
     const image = imageName
-      ? await readContentMedia(path.join(path.dirname(filePath), imageName))
+      ? await readContentMedia(path.join(path.dirname(filePath), imageName), 'image')
       : null;
     if (image) images.push(image);
-    recipesById.set(recipe.id, { ...recipe, imageUrl: image?.url ?? null });
+    items.push({ ...recipe, imageUrl: image?.url ?? null });
   }
 
-  const items = [...recipesById.values()];
   return {
     items,
+    files: [...recipeFiles, ...images.map((image) => image.file)],
     async save(tx) {
       await saveContentMedia(tx, images);
       return replaceContent(tx, recipes, items);

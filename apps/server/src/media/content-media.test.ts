@@ -14,7 +14,7 @@ const LAST_OFFSET = VIDEO.length - 1;
 async function createVideoMedia(bytes: Buffer) {
   const file = (await createSquatContent()).resolveFile('video.mp4');
   await writeFile(file, bytes);
-  return readContentMedia(file);
+  return readContentMedia(file, 'video');
 }
 
 async function hashBody(response: Response) {

@@ -14,6 +14,8 @@ const MAX_IMAGE_MEGABYTES = 5;
 const SIGNATURE_BYTES = 12;
 const HASH_LENGTH = 32;
 
+type MediaKind = 'video' | 'image';
+
 interface MediaFormat {
   contentType: string;
   maxMegabytes: number;
@@ -31,11 +33,23 @@ function defineImageFormat(contentType: string, signature: RegExp): MediaFormat 
   };
 }
 
-const FORMATS_BY_EXTENSION: Record<string, MediaFormat> = {
-  '.mp4': { contentType: 'video/mp4', maxMegabytes: MAX_VIDEO_MEGABYTES, findError: findMp4Error },
-  '.jpg': defineImageFormat('image/jpeg', /^\xff\xd8\xff/),
-  '.png': defineImageFormat('image/png', /^\x89PNG/),
-  '.webp': defineImageFormat('image/webp', /^RIFF.{4}WEBP/s),
+const JPEG_FORMAT = defineImageFormat('image/jpeg', /^\xff\xd8\xff/);
+
+/** The accepted formats of each kind, by lower-case extension. */
+const FORMATS: Record<MediaKind, Record<string, MediaFormat>> = {
+  video: {
+    '.mp4': {
+      contentType: 'video/mp4',
+      maxMegabytes: MAX_VIDEO_MEGABYTES,
+      findError: findMp4Error,
+    },
+  },
+  image: {
+    '.jpg': JPEG_FORMAT,
+    '.jpeg': JPEG_FORMAT,
+    '.png': defineImageFormat('image/png', /^\x89PNG/),
+    '.webp': defineImageFormat('image/webp', /^RIFF.{4}WEBP/s),
+  },
 };
 
 /** A validated media file. It holds no bytes, because a catalogue of footage may exceed memory. */
@@ -47,15 +61,19 @@ export interface ContentMedia {
   url: string;
 }
 
+function getExtension(file: string): string {
+  return path.extname(file).toLowerCase();
+}
+
 function createMediaName(file: string, bytes: Buffer): string {
-  return hashSha256(bytes).slice(0, HASH_LENGTH) + path.extname(file);
+  return hashSha256(bytes).slice(0, HASH_LENGTH) + getExtension(file);
 }
 
 /** Throws an `OperatorError` that names `file` if it is missing, too large or malformed. */
-export async function readContentMedia(file: string): Promise<ContentMedia> {
-  const format = FORMATS_BY_EXTENSION[path.extname(file)];
+export async function readContentMedia(file: string, kind: MediaKind): Promise<ContentMedia> {
+  const format = FORMATS[kind][getExtension(file)];
   if (!format) {
-    const extensions = Object.keys(FORMATS_BY_EXTENSION).join(', ');
+    const extensions = Object.keys(FORMATS[kind]).join(', ');
     throw new OperatorError(`${file}: The extension must be one of ${extensions}.`);
   }
   if (!existsSync(file)) throw new OperatorError(`${file}: This file is missing.`);

@@ -13,6 +13,11 @@ import {
 } from './workout-template';
 
 const RECOVERY_WORKOUT_ID = 'recovery';
+const LIBRARY_FILES = {
+  blocks: 'blocks.yaml',
+  workouts: 'workouts.yaml',
+  recovery: 'recovery.yaml',
+};
 
 /** What every program file may refer to. */
 export interface Library {
@@ -21,23 +26,27 @@ export interface Library {
   recoveryWorkout: Workout;
 }
 
+export function listLibraryFiles(directory: string): string[] {
+  return Object.values(LIBRARY_FILES).map((name) => path.join(directory, name));
+}
+
 export async function readLibrary(
   directory: string,
   movementsById: ReadonlyMap<string, Movement>,
 ): Promise<Library> {
   const blockTemplateSchema = createBlockTemplateSchema(movementsById);
   const blocks = await readContentFile(
-    path.join(directory, 'blocks.yaml'),
+    path.join(directory, LIBRARY_FILES.blocks),
     createTemplateMapSchema(blockTemplateSchema),
   );
 
   const workoutTemplateSchema = createWorkoutTemplateSchema(blockTemplateSchema, blocks);
   const workoutTemplates = await readContentFile(
-    path.join(directory, 'workouts.yaml'),
+    path.join(directory, LIBRARY_FILES.workouts),
     createTemplateMapSchema(workoutTemplateSchema),
   );
   const recoveryWorkout = await readContentFile(
-    path.join(directory, 'recovery.yaml'),
+    path.join(directory, LIBRARY_FILES.recovery),
     workoutTemplateSchema.transform((template, context) =>
       buildWorkout(RECOVERY_WORKOUT_ID, template, ({ name }) => {
         context.addIssue(`The recovery workout takes no variables, but has "$${name}".`);
