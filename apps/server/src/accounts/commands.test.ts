@@ -30,6 +30,17 @@ test('a grant gives access through the end of its date', async ({ server, runAdm
   });
 });
 
+test('a grant with a past date is refused instead of ending access', async ({
+  athlete,
+  runAdmin,
+}) => {
+  await expect(runAdmin(`subscription grant ${athlete.email} --until 2020-12-31`)).rejects.toThrow(
+    'has passed',
+  );
+
+  expect((await athlete.request('GET', '/programs')).status).toBe(200);
+});
+
 test('ending a subscription closes gated routes at once', async ({ athlete, runAdmin }) => {
   await runAdmin(`subscription end ${athlete.email}`);
 

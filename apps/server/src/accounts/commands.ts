@@ -6,20 +6,26 @@ import { OperatorError } from '../lib/errors';
 import { setRole } from './roles';
 import { setPaidUntil } from './subscriptions';
 
-function normalizeEmail(address: string): string {
-  return address.trim().toLowerCase();
+/** Returns the last instant of the UTC date `until`. */
+function parsePaidUntil(until: string): Date {
+  if (!localDateSchema.safeParse(until).success) {
+    throw new OperatorError(`--until must be a date as YYYY-MM-DD, not "${until}".`);
+  }
+  const paidUntil = new Date(`${until}T23:59:59.999Z`);
+  if (paidUntil < new Date()) {
+    throw new OperatorError(`--until ${until} has passed. To end access, use "subscription end".`);
+  }
+  return paidUntil;
 }
 
-function updateSubscriptions(addresses: string[], paidUntil: Date): Promise<void> {
-  const emails = addresses.map(normalizeEmail);
+function updateSubscriptions(emails: string[], paidUntil: Date): Promise<void> {
   return runWithDatabase(async (db) => {
     await setPaidUntil(db, emails, paidUntil);
     return emails.map((email) => `${email}: access until ${paidUntil.toISOString()}`);
   });
 }
 
-function updateRole(address: string, role: Role): Promise<void> {
-  const email = normalizeEmail(address);
+function updateRole(email: string, role: Role): Promise<void> {
   return runWithDatabase(async (db) => {
     await setRole(db, email, role);
     return [`${email}: ${role}`];
@@ -32,12 +38,9 @@ export function addAccountCommands(program: Command): void {
     .command('grant <emails...>')
     .description('Give access through the end of a date (UTC)')
     .requiredOption('--until <date>', 'the last day of access, as YYYY-MM-DD')
-    .action((emails: string[], { until }: { until: string }) => {
-      if (!localDateSchema.safeParse(until).success) {
-        throw new OperatorError(`--until must be a date as YYYY-MM-DD, not "${until}".`);
-      }
-      return updateSubscriptions(emails, new Date(`${until}T23:59:59.999Z`));
-    });
+    .action((emails: string[], { until }: { until: string }) =>
+      updateSubscriptions(emails, parsePaidUntil(until)),
+    );
   subscription
     .command('end <emails...>')
     .description('End access now')

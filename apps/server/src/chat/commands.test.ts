@@ -41,7 +41,7 @@ test('add changes nothing if one address is unverified', async ({ server, team }
   const unverified = await createAthlete(server, { emailVerifiedAt: null });
 
   const command = runTeamCommand(server, 'add', team.id, verified.email, unverified.email);
-  await expect(command).rejects.toThrow(`Not verified in the app yet: ${unverified.email}`);
+  await expect(command).rejects.toThrow(`${unverified.email} is not verified`);
   expect(await listRoomNames(verified)).toEqual([]);
 });
 

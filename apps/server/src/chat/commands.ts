@@ -3,40 +3,12 @@ import { formatValidationError } from '@muster/core/lib/schemas';
 import { formatCount } from '@muster/core/lib/text';
 import { runTransaction, type Database } from '@muster/db/client';
 import { roomMembers, rooms } from '@muster/db/schema/chat';
-import { users } from '@muster/db/schema/users';
 import type { Command } from 'commander';
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
+import { getUserIds, getVerifiedUserIds } from '../accounts/admin-lookup';
 import { runWithDatabase } from '../lib/admin-command';
 import { OperatorError } from '../lib/errors';
 import { addTeamMembers, createTeam, removeTeamMembers } from './teams';
-
-function rejectEmails(problem: string, emails: string[]) {
-  if (emails.length > 0) {
-    throw new OperatorError(`${problem} ${emails.join(', ')}. Nothing was changed.`);
-  }
-}
-
-async function findAccounts(db: Database, addresses: string[]) {
-  const emails = addresses.map((address) => address.trim().toLowerCase());
-  const accounts = await db.select().from(users).where(inArray(users.email, emails));
-  const knownEmails = new Set(accounts.map(({ email }) => email));
-  rejectEmails(
-    'No account for',
-    emails.filter((email) => !knownEmails.has(email)),
-  );
-  return accounts;
-}
-
-/** Anyone can sign up with another person's address, so only a verified one identifies a member. */
-async function findVerifiedUserIds(db: Database, addresses: string[]) {
-  const accounts = await findAccounts(db, addresses);
-  const unverifiedAccounts = accounts.filter(({ emailVerifiedAt }) => emailVerifiedAt === null);
-  rejectEmails(
-    'Not verified in the app yet:',
-    unverifiedAccounts.map(({ email }) => email),
-  );
-  return accounts.map(({ id }) => id);
-}
 
 async function findTeam(db: Database, idOrName: string) {
   const [team, ...others] = await db
@@ -53,20 +25,20 @@ async function findTeam(db: Database, idOrName: string) {
 async function runCreate(db: Database, name: string, addresses: string[]) {
   const input = newTeamSchema.safeParse({ name });
   if (!input.success) throw new OperatorError(formatValidationError(input.error));
-  const team = await createTeam(db, input.data.name, await findVerifiedUserIds(db, addresses));
+  const team = await createTeam(db, input.data.name, await getVerifiedUserIds(db, addresses));
   return [`Created ${team.name}`, `Id: ${team.id}`, `Join code: ${formatJoinCode(team.joinCode)}`];
 }
 
 async function runAdd(db: Database, idOrName: string, addresses: string[]) {
   const team = await findTeam(db, idOrName);
-  const userIds = await findVerifiedUserIds(db, addresses);
+  const userIds = await getVerifiedUserIds(db, addresses);
   await runTransaction(db, (tx) => addTeamMembers(tx, team, userIds));
   return addresses.map((address) => `${address}: in ${team.name}`);
 }
 
 async function runRemove(db: Database, idOrName: string, addresses: string[]) {
   const team = await findTeam(db, idOrName);
-  const userIds = (await findAccounts(db, addresses)).map(({ id }) => id);
+  const userIds = await getUserIds(db, addresses);
   await runTransaction(db, (tx) => removeTeamMembers(tx, team.id, userIds));
   return addresses.map((address) => `${address}: not in ${team.name}`);
 }
