@@ -5,7 +5,7 @@ import type { TestServer } from './server';
 
 export function requestAuthorization(server: { url: string }, query: Record<string, string> = {}) {
   const parameters = new URLSearchParams({
-    redirect_uri: 'muster://apple-sign-in',
+    redirect_uri: 'muster://sign-in-return',
     state: 'app-state',
     nonce: hashSha256(randomUUID()),
     ...query,

@@ -1,1 +1,1 @@
-export { LinkReturnScreen as default } from '../features/devices/LinkReturnScreen';
+export { OAuthReturnScreen as default } from '../features/shell/OAuthReturnScreen';

@@ -2,8 +2,11 @@ import { z } from 'zod';
 import { defineEndpoint } from '../api/endpoint';
 import { authResultSchema } from './credentials';
 
-/** The app route that the relay returns to. */
-export const APPLE_RETURN_PATH = 'apple-sign-in';
+/**
+ * The app route that the relay returns to. It must not start with "app": expo-router strips the
+ * base URL `/app` from an incoming link as a plain prefix.
+ */
+export const APPLE_RETURN_PATH = 'sign-in-return';
 
 /** The `error` that Apple posts, and the relay passes on, when the user cancels. */
 export const APPLE_CANCELLED_ERROR = 'user_cancelled_authorize';

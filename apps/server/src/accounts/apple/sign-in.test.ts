@@ -122,7 +122,7 @@ describe('an identity token', () => {
 
 describe('the relay', () => {
   test('refuses a return address outside the app', async ({ server }) => {
-    const query = { redirect_uri: 'https://elsewhere.example.test/apple-sign-in' };
+    const query = { redirect_uri: 'https://elsewhere.example.test/sign-in-return' };
 
     expect((await requestAuthorization(server, query)).status).toBe(400);
   });
@@ -139,7 +139,7 @@ describe('the relay', () => {
     const callback = await postCallback(server, { state, error: 'user_cancelled_authorize' });
 
     expect(callback.headers.get('Location')).toBe(
-      'muster://apple-sign-in#error=user_cancelled_authorize&state=app-state',
+      'muster://sign-in-return#error=user_cancelled_authorize&state=app-state',
     );
   });
 

@@ -1,1 +1,0 @@
-export { AppleReturnScreen as default } from '../features/account/sign-in/AppleReturnScreen';
