@@ -1,11 +1,9 @@
 import { SOURCE_NAMES } from '@muster/core/readiness/metric';
 import type { HealthSource } from '@muster/core/wearables/health-source';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { Button } from '../../components/ui/Button';
-import { Figure } from '../../components/ui/Figure';
-import { Notice } from '../../components/ui/Notice';
-import { Row } from '../../components/ui/Row';
+import { NumberedList } from '../../components/ui/NumberedList';
 import { Sheet } from '../../components/ui/Sheet';
-import { Text } from '../../components/ui/Text';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { SOURCE_DESCRIPTIONS } from './source-descriptions';
 
@@ -21,15 +19,9 @@ export function PermissionSheet({ healthSource, onClose }: PermissionSheetProps)
 
   return (
     <Sheet title={`Allow ${name}`} onClose={onClose}>
-      {SOURCE_DESCRIPTIONS[healthSource.source].permissionSteps.map((step, index) => (
-        <Row key={step} accessible gap="md" align="baseline">
-          <Figure value={String(index + 1)} color="muted" />
-          <Text>{step}</Text>
-        </Row>
-      ))}
-      <Notice tone="red" message={openSettings.errorMessage} />
+      <NumberedList items={SOURCE_DESCRIPTIONS[healthSource.source].permissionSteps} />
       {healthSource.openSettings ? (
-        <Button variant="primary" label={`Open ${name}`} onPress={openSettings.run} />
+        <ActionButton variant="primary" label={`Open ${name}`} action={openSettings} />
       ) : (
         <Button label="Done" onPress={onClose} />
       )}

@@ -10,6 +10,7 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { NumberedList } from '../../components/ui/NumberedList';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -22,7 +23,6 @@ import { RECIPE_CATEGORIES } from './recipes/categories';
 import { FavoriteButton } from './recipes/FavoriteButton';
 import { IngredientsCard } from './recipes/IngredientsCard';
 import { LibraryLoadingState } from './recipes/LibraryLoadingState';
-import { MethodCard } from './recipes/MethodCard';
 import { RecipePicture } from './recipes/RecipePicture';
 import { selectRecipesById } from './recipes/selectors';
 import { useFetchRecipes } from './recipes/use-fetch-recipes';
@@ -63,7 +63,9 @@ function RecipeDetail({ recipe, initialServings }: { recipe: Recipe; initialServ
         <MacroFigures macros={recipe} />
       </Card>
       <IngredientsCard recipe={recipe} servings={servings} onServingsChange={setServings} />
-      <MethodCard steps={recipe.steps} />
+      <Card label="Method">
+        <NumberedList items={recipe.steps} />
+      </Card>
       {openSheet === 'plan' ? (
         <AddToPlanSheet recipe={recipe} servings={servings} onClose={closeSheet} />
       ) : null}

@@ -1,11 +1,12 @@
 import type { MovementKind } from '@muster/core/catalogue/movement';
 import { useLocalSearchParams } from 'expo-router';
 import { goBack } from '../../components/navigation';
+import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { NumberedList } from '../../components/ui/NumberedList';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectMovementsById } from '../programs/selectors';
-import { CuesCard } from './CuesCard';
 import { Demonstration } from './Demonstration';
 import { MovementMaxCard } from './MovementMaxCard';
 
@@ -39,7 +40,9 @@ export function MovementScreen() {
   return (
     <Screen eyebrow={KIND_LABELS[movement.kind]} title={movement.name} onBack={goBack}>
       <Demonstration key={movement.videoUrl} movement={movement} />
-      <CuesCard cues={movement.cues} />
+      <Card label="Coaching cues">
+        <NumberedList items={movement.cues} />
+      </Card>
       {movement.isMaxTracked ? <MovementMaxCard movementId={movement.id} /> : null}
     </Screen>
   );

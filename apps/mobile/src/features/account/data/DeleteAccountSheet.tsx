@@ -1,3 +1,4 @@
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
@@ -7,7 +8,6 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
 import { selectIsOffline } from '../../../sync/status-slice';
 import { deleteAccount } from '../account-actions';
-import { ActionButton } from '../ActionButton';
 import type { ClosableProps } from '../SheetRow';
 
 export function DeleteAccountSheet({ onClose }: ClosableProps) {

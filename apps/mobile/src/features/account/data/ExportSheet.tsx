@@ -1,10 +1,10 @@
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Divider } from '../../../components/ui/Divider';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAppDispatch } from '../../../store/hooks';
 import { exportData } from '../account-actions';
-import { ActionButton } from '../ActionButton';
 import type { ClosableProps } from '../SheetRow';
 
 export function ExportSheet({ onClose }: ClosableProps) {

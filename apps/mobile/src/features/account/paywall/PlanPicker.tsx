@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Column } from '../../../components/ui/Column';
 import { LoadingState } from '../../../components/ui/LoadingState';
 import { OptionCard } from '../../../components/ui/OptionCard';
@@ -7,7 +8,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { Billing } from '../../../ports/billing';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsOffline } from '../../../sync/status-slice';
-import { ActionButton } from '../ActionButton';
 import { refreshSubscription } from '../subscription-actions';
 import { useGetPlansQuery } from './plans-api';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Notice } from '../../../components/ui/Notice';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { usePorts } from '../../../session/context';
 import { useAppDispatch } from '../../../store/hooks';
-import { ActionButton } from '../ActionButton';
 import { refreshSubscription } from '../subscription-actions';
 
 export function RestoreButton() {

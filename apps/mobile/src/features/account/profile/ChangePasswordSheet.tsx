@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { changePasswordEndpoint } from '@muster/core/accounts/endpoints';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/ToastHost';
@@ -9,7 +10,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useField } from '../../../hooks/use-field';
 import { useServices } from '../../../session/context';
 import { hasErrorCode } from '../../../sync/request-error';
-import { ActionButton } from '../ActionButton';
 import { PasswordField } from '../CredentialFields';
 import type { ClosableProps } from '../SheetRow';
 

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getProfileChanges, profileSchema, type Profile } from '@muster/core/accounts/user';
 import { useState, type ComponentType } from 'react';
 import { useForm } from 'react-hook-form';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { showToast } from '../../../components/ui/ToastHost';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAppDispatch } from '../../../store/hooks';
 import { saveProfile } from '../../../sync/writes';
-import { ActionButton } from '../ActionButton';
 import type { ProfileFieldsProps } from '../ProfileFields';
 import type { ClosableProps } from '../SheetRow';
 

@@ -3,6 +3,7 @@ import { EMAIL_CODE_LIFETIME_MIN } from '@muster/core/accounts/credentials';
 import { requestVerificationEndpoint, verifyEmailEndpoint } from '@muster/core/accounts/endpoints';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
@@ -12,7 +13,6 @@ import { useField } from '../../../hooks/use-field';
 import { useServices } from '../../../session/context';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
-import { ActionButton } from '../ActionButton';
 import { CodeField } from '../CredentialFields';
 import type { ClosableProps } from '../SheetRow';
 

@@ -6,6 +6,7 @@ import {
 } from '@muster/core/accounts/endpoints';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
@@ -13,7 +14,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useField } from '../../../hooks/use-field';
 import { usePorts, useSessionManager } from '../../../session/context';
 import { sendRequest } from '../../../sync/http';
-import { ActionButton } from '../ActionButton';
 import { CodeField, EmailField, PasswordField } from '../CredentialFields';
 
 interface CodeRequestFormProps {

@@ -4,9 +4,9 @@ import { logInEndpoint, signUpEndpoint } from '@muster/core/accounts/endpoints';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { TextInput } from 'react-native';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Notice } from '../../../components/ui/Notice';
 import { Segments } from '../../../components/ui/Segments';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useField } from '../../../hooks/use-field';
@@ -63,12 +63,10 @@ export function PasswordSignInForm() {
           isNew={isNewAccount}
           onSubmitEditing={() => submit.run()}
         />
-        <Notice tone="red" message={submit.errorMessage} />
-        <Button
+        <ActionButton
           variant="primary"
           label={isNewAccount ? 'Create account' : 'Sign in'}
-          isLoading={submit.isPending}
-          onPress={submit.run}
+          action={submit}
         />
         {isNewAccount ? null : (
           <Button variant="plain" label="Forgot password?" onPress={() => setIsResetOpen(true)} />

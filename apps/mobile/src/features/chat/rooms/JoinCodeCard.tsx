@@ -1,14 +1,13 @@
 import { formatJoinCode, type Room } from '@muster/core/chat/room';
-import { Button } from '../../../components/ui/Button';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Card } from '../../../components/ui/Card';
-import { Notice } from '../../../components/ui/Notice';
+import { ConfirmedButton } from '../../../components/ui/ConfirmedButton';
 import { Text } from '../../../components/ui/Text';
 import { showToast } from '../../../components/ui/ToastHost';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { usePorts } from '../../../session/context';
 import { useAppDispatch } from '../../../store/hooks';
 import { createJoinCode, revokeJoinCode } from '../actions/room-actions';
-import { ConfirmedButton } from '../ConfirmedButton';
 
 function ActiveCode({ team, code }: { team: Room; code: string }) {
   const dispatch = useAppDispatch();
@@ -26,8 +25,7 @@ function ActiveCode({ team, code }: { team: Room; code: string }) {
       <Text color="muted">
         Anyone with this code can join and read the team’s earlier messages.
       </Text>
-      <Notice tone="red" message={shareCode.errorMessage} />
-      <Button variant="primary" icon="share-outline" label="Share code" onPress={shareCode.run} />
+      <ActionButton variant="primary" icon="share-outline" label="Share code" action={shareCode} />
       <ConfirmedButton
         label="Revoke code"
         icon="close-circle-outline"
@@ -46,13 +44,7 @@ function RevokedCode({ team }: { team: Room }) {
   return (
     <>
       <Text color="muted">This team has no code, so nobody can join it from the app.</Text>
-      <Notice tone="red" message={createCode.errorMessage} />
-      <Button
-        variant="primary"
-        label="Make a new code"
-        isLoading={createCode.isPending}
-        onPress={createCode.run}
-      />
+      <ActionButton variant="primary" label="Make a new code" action={createCode} />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { joinRequestSchema } from '@muster/core/chat/room';
 import { useForm } from 'react-hook-form';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TextField } from '../../../components/ui/TextField';
 import { useAsyncAction } from '../../../hooks/use-async-action';
@@ -37,8 +36,7 @@ export function JoinTeamSheet({ onJoin, onClose }: JoinTeamSheetProps) {
         autoCorrect={false}
         onSubmitEditing={() => submit.run()}
       />
-      <Notice tone="red" message={submit.errorMessage} />
-      <Button variant="primary" label="Join" isLoading={submit.isPending} onPress={submit.run} />
+      <ActionButton variant="primary" label="Join" action={submit} />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
 import type { Room } from '@muster/core/chat/room';
-import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Text } from '../../../components/ui/Text';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAppDispatch } from '../../../store/hooks';
@@ -16,10 +15,7 @@ export function ClosedRoomFooter({ room }: { room: Room }) {
       <Text color="muted" align="center">
         {room.peer ? `You blocked direct messages from ${room.name}.` : 'This account was deleted.'}
       </Text>
-      <Notice tone="red" message={unblockPeer.errorMessage} />
-      {room.peer ? (
-        <Button label="Unblock" isLoading={unblockPeer.isPending} onPress={unblockPeer.run} />
-      ) : null}
+      {room.peer ? <ActionButton label="Unblock" action={unblockPeer} /> : null}
     </>
   );
 }

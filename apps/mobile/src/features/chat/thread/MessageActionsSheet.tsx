@@ -1,14 +1,14 @@
 import type { Message } from '@muster/core/chat/message';
 import { canDeleteMessage, canModerate } from '@muster/core/chat/permissions';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { Button } from '../../../components/ui/Button';
-import { Notice } from '../../../components/ui/Notice';
+import { ConfirmedButton } from '../../../components/ui/ConfirmedButton';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
 import { deleteMessage, setMessagePinned } from '../actions/message-actions';
-import { ConfirmedButton } from '../ConfirmedButton';
 import { formatContent } from '../format';
 
 interface MessageActionsSheetProps {
@@ -37,14 +37,12 @@ export function MessageActionsSheet({ message, onReply, onClose }: MessageAction
       <Text selectable color="muted" numberOfLines={6}>
         {formatContent(message)}
       </Text>
-      <Notice tone="red" message={togglePin.errorMessage} />
       <Button icon="arrow-undo-outline" label="Reply" onPress={startReply} />
       {canModerate(user) ? (
-        <Button
+        <ActionButton
           icon="pin-outline"
           label={message.pinned ? 'Unpin' : 'Pin'}
-          isLoading={togglePin.isPending}
-          onPress={togglePin.run}
+          action={togglePin}
         />
       ) : null}
       {canDeleteMessage(user, message) ? (

@@ -1,9 +1,8 @@
 import type { Room } from '@muster/core/chat/room';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '../../../components/ui/Button';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { IconButton } from '../../../components/ui/IconButton';
-import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useAsyncAction } from '../../../hooks/use-async-action';
@@ -21,14 +20,7 @@ function BlockSheet({ room, onClose }: { room: Room; onClose: () => void }) {
         Blocking stops direct messages between you until you unblock. They are not told, and you
         still see each other in your teams.
       </Text>
-      <Notice tone="red" message={blockPeer.errorMessage} />
-      <Button
-        variant="danger"
-        icon="ban"
-        label="Block direct messages"
-        isLoading={blockPeer.isPending}
-        onPress={blockPeer.run}
-      />
+      <ActionButton variant="danger" icon="ban" label="Block direct messages" action={blockPeer} />
     </Sheet>
   );
 }

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../components/theme';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
+import { ConfirmedButton } from '../../../components/ui/ConfirmedButton';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { sendOutboxEntry } from '../actions/message-actions';
-import { ConfirmedButton } from '../ConfirmedButton';
 import {
   entryRemoved,
   selectOutboxEntries,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Button, type ButtonProps } from '../../components/ui/Button';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { Notice } from '../../components/ui/Notice';
 import { useAsyncAction } from '../../hooks/use-async-action';
+import { Button, type ButtonProps } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
+import { Notice } from './Notice';
 
 interface ConfirmedButtonProps extends Pick<ButtonProps, 'label' | 'icon' | 'variant'> {
   title: string;

@@ -1,6 +1,6 @@
-import { Button, type ButtonProps } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
 import type { useAsyncAction } from '../../hooks/use-async-action';
+import { Button, type ButtonProps } from './Button';
+import { Notice } from './Notice';
 
 interface ActionButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   action: ReturnType<typeof useAsyncAction<[]>>;
