@@ -58,6 +58,20 @@ test('a coach creates a team and revokes its join code', async ({ page, server, 
   expect((await athlete.request('POST', '/memberships', { joinCode })).status).toBe(404);
 });
 
+test('a coach sees an athlete join while the member list is open', async ({
+  page,
+  server,
+  team,
+}) => {
+  const newcomer = await createAthlete(server, { displayName: 'Test Newcomer' });
+  await openApp(page, server, team.coach, `/chat/${team.id}/details`);
+  await getButton(page, /^Test Athlete/).waitFor();
+
+  await newcomer.request('POST', '/memberships', { joinCode: team.joinCode });
+
+  await expect(getButton(page, /^Test Newcomer/)).toBeVisible();
+});
+
 test('an athlete leaves a team', async ({ page, server, athlete, team }) => {
   await openApp(page, server, athlete, `/chat/${team.id}`);
   await getButton(page, 'Team details').click();
@@ -65,6 +79,21 @@ test('an athlete leaves a team', async ({ page, server, athlete, team }) => {
   await getButton(page, 'Leave').click();
 
   await expect(page.getByText('No team yet')).toBeVisible();
+});
+
+test('an open thread closes when its member is removed', async ({
+  page,
+  server,
+  athlete,
+  team,
+}) => {
+  await openApp(page, server, athlete, `/chat/${team.id}`);
+  await getButton(page, 'Send').waitFor();
+
+  await athlete.request('DELETE', `/rooms/${team.id}/membership`);
+
+  await expect(page.getByText('You are not in this conversation', { exact: true })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test.describe('direct messages', () => {

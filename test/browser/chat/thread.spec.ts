@@ -122,6 +122,16 @@ test('a photo is scaled down, sent and opened', async ({ page, server, athlete, 
   await expectAccessible(page);
 });
 
+test('a denied photo permission is explained', async ({ page, server, athlete, team }) => {
+  await openApp(page, server, athlete, `/chat/${team.id}`);
+  await page.evaluate(() => localStorage.setItem('muster.dev.photo-permission', 'denied'));
+  await getButton(page, 'Attach a photo').click();
+
+  await expect(page.getByText('Muster needs access to your photos')).toBeVisible();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('a thread opens at its first unread message', async ({ page, server, athlete, team }) => {
   await team.insertHistory(60);
   await openApp(page, server, athlete, '/chat');

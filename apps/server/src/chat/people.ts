@@ -5,6 +5,8 @@ import { users } from '@muster/db/schema/users';
 import { and, desc, eq, inArray, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { getMemberRoom, matchMember } from './membership';
 
+const IS_COACH = eq(users.role, 'coach');
+
 /** `displayName` is empty until onboarding, and the back office can add a member before that. */
 export function selectDisplayName(displayName: SQLWrapper) {
   return sql<string>`coalesce(nullif(${displayName}, ''), 'New member')`;
@@ -21,7 +23,7 @@ function listPeople(executor: Executor, condition: SQL | undefined): Promise<Per
     .select(personColumns)
     .from(users)
     .where(condition)
-    .orderBy(desc(eq(users.role, 'coach')), sql`lower(${personColumns.displayName})`, users.id);
+    .orderBy(desc(IS_COACH), sql`lower(${personColumns.displayName})`, users.id);
 }
 
 function matchUsersInRooms(executor: Executor, roomIds: string[] | SQLWrapper) {
@@ -44,6 +46,10 @@ function matchTeammates(executor: Executor, userId: string) {
 export async function listMembers(executor: Executor, roomId: string, userId: string) {
   await getMemberRoom(executor, roomId, userId);
   return listPeople(executor, matchUsersInRooms(executor, [roomId]));
+}
+
+export function listCoaches(executor: Executor, roomId: string) {
+  return listPeople(executor, and(IS_COACH, matchUsersInRooms(executor, [roomId])));
 }
 
 export function listTeammates(executor: Executor, userId: string) {

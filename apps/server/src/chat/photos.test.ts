@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_BYTES } from '@muster/core/chat/photo';
 import { photos } from '@muster/db/schema/chat';
-import { createImage } from '@muster/test/chat';
+import { createImage, startSecondInstance } from '@muster/test/chat';
 import { test as chatTest } from '@muster/test/chat-test';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { createPhotoSweepHandler } from './photos';
 
 const JPEG = await createImage(640, 480).jpeg().toBuffer();
@@ -85,6 +85,24 @@ test('a teammate can fetch a photo only once it is sent', async ({
   expect((await fetchAsUser(server, team.coach, photo.url)).status).toBe(404);
   await team.postMessage(athlete, '', { photoId: photo.id });
   expect((await fetchAsUser(server, team.coach, photo.url)).status).toBe(200);
+});
+
+test('a photo uploaded through one instance is readable through another', async ({
+  server,
+  athlete,
+  team,
+  photo,
+}) => {
+  const secondInstance = await startSecondInstance(server);
+  onTestFinished(() => secondInstance.stop());
+  await team.postMessage(athlete, '', { photoId: photo.id });
+
+  const response = await fetchAsUser(secondInstance, team.coach, photo.url);
+
+  expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({
+    width: 640,
+    height: 480,
+  });
 });
 
 test('a former member cannot fetch a photo', async ({ server, athlete, team, photo }) => {

@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '../lib/errors';
 import { getMemberRoom, matchMember, type RoomRow } from './membership';
 import { publishNotification } from './notifications';
-import { listMembers } from './people';
+import { listCoaches } from './people';
 
 export function generateJoinCode(): string {
   return Array.from({ length: JOIN_CODE_LENGTH }, () =>
@@ -24,6 +24,14 @@ async function requireTeamMember(tx: Transaction, roomId: string, userId: string
   if (room.kind !== 'team') throw new ApiError('unprocessable', 'This conversation is not a team.');
 }
 
+/** Makes the phones of `userIds`, and of the team's coaches, fetch their rooms again. */
+async function publishTeamChange(tx: Transaction, roomId: string, userIds: readonly string[] = []) {
+  const coachIds = (await listCoaches(tx, roomId)).map(({ id }) => id);
+  for (const userId of new Set([...userIds, ...coachIds])) {
+    await publishNotification(tx, { type: 'membershipChanged', roomId, userId });
+  }
+}
+
 /** A new member can read the history, and none of it counts as unread. */
 export async function addTeamMembers(
   tx: Transaction,
@@ -35,8 +43,8 @@ export async function addTeamMembers(
       .insert(roomMembers)
       .values({ roomId, userId, readPosition: revision })
       .onConflictDoNothing();
-    await publishNotification(tx, { type: 'membershipChanged', roomId, userId });
   }
+  await publishTeamChange(tx, roomId, userIds);
 }
 
 export async function removeTeamMembers(
@@ -46,8 +54,8 @@ export async function removeTeamMembers(
 ): Promise<void> {
   for (const userId of userIds) {
     await tx.delete(roomMembers).where(matchMember(roomId, userId));
-    await publishNotification(tx, { type: 'membershipChanged', roomId, userId });
   }
+  await publishTeamChange(tx, roomId, userIds);
 }
 
 export function createTeam(db: Database, name: string, memberIds: readonly string[]) {
@@ -87,10 +95,6 @@ export function setJoinCode(
     await requireTeamMember(tx, roomId, actor.id);
     requireModerator(actor);
     await tx.update(rooms).set({ joinCode }).where(eq(rooms.id, roomId));
-
-    const members = await listMembers(tx, roomId, actor.id);
-    for (const coach of members.filter(canModerate)) {
-      await publishNotification(tx, { type: 'membershipChanged', roomId, userId: coach.id });
-    }
+    await publishTeamChange(tx, roomId);
   });
 }

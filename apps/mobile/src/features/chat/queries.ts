@@ -11,8 +11,12 @@ import { serverApi } from '../../sync/server-api';
 export const { useListMembersQuery, useListTeammatesQuery, useSearchMessagesInfiniteQuery } =
   serverApi.injectEndpoints({
     endpoints: (build) => ({
-      listMembers: build.query<{ items: Person[] }, string>({
-        query: (id) => (api) => api.request(listMembersEndpoint, { params: { id } }),
+      // `memberIds` is part of the cache key, so that a change of members fetches the list again.
+      listMembers: build.query<{ items: Person[] }, { id: string; memberIds?: string[] }>({
+        query:
+          ({ id }) =>
+          (api) =>
+            api.request(listMembersEndpoint, { params: { id } }),
       }),
       listTeammates: build.query<{ items: Person[] }, void>({
         query: () => (api) => api.request(listTeammatesEndpoint, {}),

@@ -29,6 +29,8 @@ function RoomList() {
       data={directRooms}
       renderItem={({ item }) => <RoomRow room={item} />}
       contentContainerStyle={screenContentStyle}
+      // The team sheets render inside this list, which would take their first tap to hide the keyboard.
+      keyboardShouldPersistTaps="handled"
       windowSize={5}
       ListHeaderComponent={
         <Column gap="xl">
@@ -43,7 +45,7 @@ function RoomList() {
       ListEmptyComponent={
         hasDirectSection ? (
           <Card>
-            <Text color="muted">Ask your coach or a teammate something in private.</Text>
+            <Text color="muted">Talk in private with anyone on your teams.</Text>
             <Button label="Write a message" icon="create-outline" onPress={openNewMessage} />
           </Card>
         ) : null

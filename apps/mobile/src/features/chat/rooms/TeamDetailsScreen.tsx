@@ -44,7 +44,7 @@ function TeamActions({ team }: { team: Room }) {
 export function TeamDetailsScreen() {
   const { roomId } = useLocalSearchParams<{ roomId: string }>();
   const team = useAppSelector((state) => selectRoom(state, roomId));
-  const { data, error, refetch } = useListMembersQuery(roomId);
+  const { data, error, refetch } = useListMembersQuery({ id: roomId, memberIds: team?.memberIds });
   if (team?.kind !== 'team') return <MissingRoomScreen />;
 
   return (
