@@ -1,16 +1,20 @@
 import { expectAccessible } from '../../support/accessibility';
 import { createAthlete } from '../../support/athlete';
-import { getButton, openApp, setAirplaneMode } from '../../support/browser';
+import { getButton, openApp, openTab, setAirplaneMode } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
 import { createManualItem, createPlanEntry } from '../../support/fuel';
 import { getCheckbox, saveSheet } from '../../support/fuel-page';
 
-test('a list built and checked offline survives a restart', async ({ page, server, athlete }) => {
+async function openPlannedWeek(page, server, athlete) {
   await athlete.request('PUT', '/meal-plan-entries', {
     items: [createPlanEntry({ recipeId: 'chicken-fried-rice' })],
   });
   await openApp(page, server, athlete, '/fuel?section=plan');
   await getButton(page, /Chicken fried rice/).waitFor();
+}
+
+test('a list built and checked offline survives a restart', async ({ page, server, athlete }) => {
+  await openPlannedWeek(page, server, athlete);
   await setAirplaneMode(page, true);
 
   await getButton(page, 'Build shopping list').click();
@@ -19,6 +23,29 @@ test('a list built and checked offline survives a restart', async ({ page, serve
 
   await expect(getCheckbox(page, 'chicken, 200 g')).toBeChecked();
   await expectAccessible(page);
+});
+
+test.describe('building again over a checked item', () => {
+  test.beforeEach(async ({ page, server, athlete }) => {
+    await openPlannedWeek(page, server, athlete);
+    await getButton(page, 'Build shopping list').click();
+    await getCheckbox(page, 'chicken, 200 g').check();
+    await openTab(page, 'Plan');
+    await getButton(page, 'Build shopping list').click();
+  });
+
+  test('can start fresh', async ({ page }) => {
+    await expectAccessible(page);
+    await getButton(page, 'Start fresh').click();
+
+    await expect(getCheckbox(page, 'chicken, 200 g')).not.toBeChecked();
+  });
+
+  test('can keep it checked', async ({ page }) => {
+    await getButton(page, 'Keep what I checked').click();
+
+    await expect(getCheckbox(page, 'chicken, 200 g')).toBeChecked();
+  });
 });
 
 test('an item added by hand reads back as typed in imperial units', async ({ page, server }) => {

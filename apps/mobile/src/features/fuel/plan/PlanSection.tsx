@@ -8,17 +8,14 @@ import { filterByDateRange, listDates } from '@muster/core/lib/dates';
 import { formatCount } from '@muster/core/lib/text';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Column';
 import { Notice } from '../../../components/ui/Notice';
 import { screenContentStyle } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
-import { showFuelSection } from '../navigation';
 import { selectRecipesById } from '../recipes/selectors';
-import { rebuildShoppingList } from '../shopping/shopping-actions';
-import { useSave } from '../use-save';
+import { BuildListButton } from './BuildListButton';
 import { EditPlanEntrySheet } from './EditPlanEntrySheet';
 import { PlanDayCard } from './PlanDayCard';
 import { selectPlanEntries } from './selectors';
@@ -26,7 +23,6 @@ import { WeekStepper } from './WeekStepper';
 
 function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
   const recipesById = useAppSelector(selectRecipesById);
-  const save = useSave(() => showFuelSection('shopping'));
   if (entries.length === 0) {
     return (
       <Notice message="Tap a meal below to choose its recipe. Then build your shopping list here." />
@@ -42,13 +38,7 @@ function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
           message={`The totals and the shopping list leave out ${formatCount(unavailableCount, 'meal')} whose recipe is unavailable. Check your connection, or choose another recipe.`}
         />
       ) : null}
-      <Button
-        variant="primary"
-        icon="cart"
-        label="Build shopping list"
-        isDisabled={unavailableCount === entries.length}
-        onPress={() => void save(rebuildShoppingList(entries), 'Shopping list built')}
-      />
+      <BuildListButton entries={entries} isDisabled={unavailableCount === entries.length} />
       <Text variant="small" color="muted">
         The list covers every serving you cook. Daily totals count one serving of each meal.
       </Text>

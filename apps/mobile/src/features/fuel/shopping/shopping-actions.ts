@@ -7,10 +7,15 @@ import { selectRecipesById } from '../recipes/selectors';
 import { selectCheckedIds, selectShoppingItems, selectShoppingItemsById } from './selectors';
 
 /** Writes only the differences, so that it does not undo another phone's check-offs. */
-export function rebuildShoppingList(entries: readonly MealPlanEntry[]): SaveThunk {
+export function rebuildShoppingList(
+  entries: readonly MealPlanEntry[],
+  { keepsChecked } = { keepsChecked: true },
+): SaveThunk {
   return (dispatch, getState) => {
-    const currentItems = selectShoppingItems(getState());
-    const newItems = buildShoppingList(entries, selectRecipesById(getState()), currentItems);
+    const retainedItems = selectShoppingItems(getState()).filter(
+      (item) => keepsChecked || !item.checked,
+    );
+    const newItems = buildShoppingList(entries, selectRecipesById(getState()), retainedItems);
 
     const currentItemsById = selectShoppingItemsById(getState());
     const newIds = new Set(newItems.map(({ id }) => id));
