@@ -26,6 +26,7 @@ test.describe('a lapsed subscriber', () => {
     await openApp(page, server, athlete);
     await getButton(page, 'Restore').click();
     await expect(page.getByRole('alert')).toContainText('No active subscription');
+    await expectAccessible(page);
 
     await setPaidUntil(server.db, [athlete.email], new Date('2099-01-01'));
     await getButton(page, 'Restore').click();
@@ -112,6 +113,7 @@ test('past the offline grace, the app locks until it has connected once', async 
   await page.clock.setSystemTime(dayjs().add(40, 'day').toDate());
   await page.reload();
   await expect(getHeading(page, 'Time to check in')).toBeVisible();
+  await expectAccessible(page);
 
   await setAirplaneMode(page, false);
   await expect(getHeading(page, 'Today')).toBeVisible();

@@ -42,11 +42,13 @@ test.describe('Profile', () => {
     await setAirplaneMode(page, true);
     await openRow(page, 'Goal and training days');
     await page.getByRole('radio', { name: 'Mountain' }).click();
+    await expectAccessible(page);
     await getButton(page, 'Save').click();
 
     await getButton(page, 'Sign out').click();
 
     await expect(page.getByRole('dialog')).toContainText('Not synced yet: 1 change.');
+    await expectAccessible(page);
   });
 
   test('changes the password', async ({ page, server, athlete }) => {

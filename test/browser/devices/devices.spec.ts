@@ -115,6 +115,7 @@ test('a denial shows a banner on Today until it is dismissed', async ({
   await getButton(page, 'Back').click();
   await expect(page.getByText('Apple Health access denied')).toBeVisible();
   await expect(getButton(page, 'Open settings: Apple Health')).toBeVisible();
+  await expectAccessible(page);
 
   await getButton(page, 'Dismiss').click();
 
@@ -126,6 +127,7 @@ test('a failed pull shows its error and can be retried', async ({ page, server, 
   await openApp(page, server, athlete, '/devices');
   await connectAppleHealth(page, 'Allow, but fail every read');
   await expect(card).toContainText('Apple Health could not be read');
+  await expectAccessible(page);
 
   await page.evaluate(() => localStorage.setItem('muster.dev.apple-health', 'allowed'));
   await getButton(page, 'Try again: Apple Health').click();

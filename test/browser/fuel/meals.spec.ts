@@ -80,6 +80,7 @@ test('changing servings scales the logged macros, not the current recipe', async
 
   await getButton(page, /Test meal/).click();
   await getButton(page, 'Fewer servings').click();
+  await expectAccessible(page);
   await saveSheet(page);
 
   await expect(page.getByTestId('meals')).toContainText('250 kcal');

@@ -52,6 +52,7 @@ test('a link to a removed recipe says so', async ({ page, server, athlete }) => 
   await openApp(page, server, athlete, '/recipe/removed-recipe');
 
   await expect(page.getByText('Recipe not found')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a library that could not be loaded offers a retry', async ({ page, server, athlete }) => {
