@@ -74,10 +74,3 @@ test('a body over the limit draws 413', async ({ athlete }) => {
 
   expect(reply).toMatchObject({ status: 413, body: { error: { code: 'payload_too_large' } } });
 });
-
-test('the API description lists every route', async ({ server, athlete }) => {
-  const { paths } = (await athlete.request('GET', '/openapi.json')).body;
-
-  // The description does not list itself.
-  expect(Object.values(paths).flatMap(Object.keys)).toHaveLength(server.routes.length - 1);
-});

@@ -46,8 +46,17 @@ function limitBodySize({ maxBodyBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint): Mid
   };
 }
 
+const setDefaultHeaders: MiddlewareHandler = async (context, next) => {
+  await next();
+  const { headers } = context.res;
+  headers.set('X-Content-Type-Options', 'nosniff');
+  // The HTTP cache of iOS would keep a user's data on disk after sign-out.
+  if (!headers.has('Cache-Control')) headers.set('Cache-Control', 'no-store');
+};
+
 export function createApp(dependencies: Dependencies, routes: readonly Route[]) {
   const app = new Hono<RouteEnvironment>();
+  app.use(setDefaultHeaders);
   // Any origin is safe: requests are authorised by bearer token and never by cookie.
   app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC, exposeHeaders: ['Retry-After'] }));
 
