@@ -22,6 +22,8 @@ export function SheetPanel({ title, onClose, isCovered, children }: SheetPanelPr
   const insets = useSafeAreaInsets();
   return (
     <View
+      // A flattened view has no native children, so VoiceOver's escape gesture would miss it.
+      collapsable={false}
       aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.overlay, { paddingTop: insets.top + spacing.xl }]}
