@@ -21,6 +21,7 @@ export const serverApi = createApi({
   reducerPath: 'serverApi',
   baseQuery,
   refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
