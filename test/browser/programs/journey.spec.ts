@@ -50,6 +50,7 @@ test('an athlete in miles and pounds follows the ruck program toward an event', 
   await test.step('log a test', async () => {
     await getRow(page, 'Weeks ahead').click();
     await expect(getRow(page, 'Long ruck').first()).toContainText('6 mi · 30 lb · zone 2');
+    await expectAccessible(page);
     await getButton(page, 'Back').click();
 
     await getRow(page, '4-mile ruck test').click();

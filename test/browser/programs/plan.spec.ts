@@ -69,6 +69,31 @@ test('an event that is too soon is explained and can be moved', async ({ page, o
   await expect(page.getByTestId('goal-card')).toContainText('27 Mar');
 });
 
+test('an event date is set from the goal card', async ({ page, openPlan }) => {
+  await openPlan();
+  await getButton(page, 'Set your days and event').click();
+  await page.getByRole('switch', { name: 'Train for a date' }).click();
+  await page.getByLabel('Event date', { exact: true }).fill('2027-03-25');
+
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByTestId('goal-card')).toContainText('25 Mar');
+});
+
+test('Today warns when the event is too soon', async ({ page, openPlan }) => {
+  await openPlan({ eventDate: '2027-01-16', route: '/' });
+
+  await expect(page.getByText('Not enough days')).toBeVisible();
+});
+
+test('Today leads to the max that a load is waiting for', async ({ page, openPlan }) => {
+  await openPlan({ route: '/' });
+
+  await getRow(page, 'Add your Back squat max').click();
+
+  await expect(getHeading(page, 'Back squat')).toBeVisible();
+});
+
 test('after a week without training, Today offers to step back', async ({ page, openPlan }) => {
   await openPlan({ today: '2027-02-01', doneCount: 12, route: '/' });
   await expect(page.getByTestId('workout-card')).toContainText('Week 4, day 1');

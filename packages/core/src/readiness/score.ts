@@ -44,6 +44,8 @@ export type SleepMetric = DailyMetric & { sleepMinutes: number };
 export interface ReadinessEvidence {
   /** Days in the baseline window with HRV, resting heart rate or sleep. */
   dataDayCount: number;
+  /** True when the baseline window has a record whose source is not `manual`. */
+  hasWearableData: boolean;
   /** Every source's record for the date, in priority order. */
   dayMetrics: DailyMetric[];
   hrv: BaselineReading | null;
@@ -86,6 +88,7 @@ function collectEvidence(date: LocalDate, inputs: ReadinessInputs): ReadinessEvi
 
   return {
     dataDayCount: new Set(windowMetrics.filter(hasRecoveryData).map((metric) => metric.date)).size,
+    hasWearableData: windowMetrics.some(({ source }) => source !== 'manual'),
     dayMetrics,
     hrv: hrvReadings.find(hasBaseline) ?? null,
     restingHr: listBaselineReadings(windowMetrics, 'restingHr', date).find(hasBaseline) ?? null,

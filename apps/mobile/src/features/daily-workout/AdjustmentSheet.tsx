@@ -8,7 +8,7 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Text } from '../../components/ui/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
-import { saveRecords } from '../../sync/writes';
+import { saveEnrollment } from '../programs/enrollment-actions';
 import { adjustmentChosen } from './choice-slice';
 import { ADJUSTMENT_LABELS } from './explanation';
 import type { DailyWorkout } from './selectors';
@@ -25,7 +25,7 @@ export function AdjustmentSheet({ daily, onClose }: { daily: DailyWorkout; onClo
 
   function postponeWorkout() {
     const dayOverride = { date, workoutId: null };
-    void dispatch(saveRecords('enrollments', [{ ...daily.enrollment, dayOverride }]));
+    void dispatch(saveEnrollment({ ...daily.enrollment, dayOverride }));
     onClose();
   }
 

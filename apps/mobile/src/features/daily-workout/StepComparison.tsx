@@ -1,10 +1,15 @@
 import { joinDetails } from '@muster/core/lib/text';
-import type { PrescribedBlock, Prescription } from '@muster/core/training/prescription';
+import type {
+  PrescribedBlock,
+  PrescribedStep,
+  Prescription,
+} from '@muster/core/training/prescription';
 import {
   formatBlockClock,
   formatStepLoad,
   formatStepVolume,
 } from '@muster/core/training/step-format';
+import { formatPace } from '@muster/core/units/format';
 import type { UnitSystem } from '@muster/core/units/units';
 import { StyleSheet } from 'react-native';
 import { Column } from '../../components/ui/Column';
@@ -16,6 +21,8 @@ interface StepLine {
   name: string;
   volume: string;
   load?: string;
+  zone?: string;
+  pace?: string;
 }
 
 interface StepComparisonProps {
@@ -25,12 +32,19 @@ interface StepComparisonProps {
   units: UnitSystem;
 }
 
+function describeStep(step: PrescribedStep, units: UnitSystem): Omit<StepLine, 'key'> {
+  const figures = { volume: formatStepVolume(step, units), load: formatStepLoad(step, units) };
+  if (step.kind === 'sets') return { ...figures, name: step.movementName };
+
+  const zone = `zone ${step.zone}`;
+  const pace = step.paceSecPerKm === undefined ? undefined : formatPace(step.paceSecPerKm, units);
+  return { ...figures, name: `${step.movementName}, ${zone}`, zone, pace };
+}
+
 function listBlockLines(block: PrescribedBlock, blockIndex: number, units: UnitSystem): StepLine[] {
   const stepLines = block.steps.map((step, stepIndex) => ({
     key: `${blockIndex}.${stepIndex}`,
-    name: step.kind === 'sets' ? step.movementName : `${step.movementName}, zone ${step.zone}`,
-    volume: formatStepVolume(step, units),
-    load: formatStepLoad(step, units),
+    ...describeStep(step, units),
   }));
   if (!block.clock || !('durationSec' in block.clock)) return stepLines;
   return [
@@ -55,8 +69,12 @@ export function StepComparison({
   return (
     <Column gap="sm">
       {listMainLines(prescription, units).map((line, index) => {
-        const { volume, load } = plannedLines[index] ?? line;
-        const replaced = joinDetails(volume !== line.volume && volume, load !== line.load && load);
+        const { volume, load, zone } = plannedLines[index] ?? line;
+        const replaced = joinDetails(
+          volume !== line.volume && volume,
+          load !== line.load && load,
+          zone !== line.zone && zone,
+        );
         return (
           <Row key={line.key} wrap justify="space-between" style={styles.line}>
             <Text>{line.name}</Text>
@@ -72,7 +90,7 @@ export function StepComparison({
                   {replaced}
                 </Text>
               ) : null}
-              <Text variant="bodyStrong">{joinDetails(line.volume, line.load)}</Text>
+              <Text variant="bodyStrong">{joinDetails(line.volume, line.load, line.pace)}</Text>
             </Row>
           </Row>
         );

@@ -1,6 +1,7 @@
 import { sortBy } from '@muster/core/lib/arrays';
 import { roundHalfUp, sumBy } from '@muster/core/lib/math';
 import { formatList } from '@muster/core/lib/text';
+import type { FatigueAssessment } from '@muster/core/progress/fatigue';
 import {
   calculateShortfall,
   listWeightedComponents,
@@ -29,6 +30,8 @@ const CAUSES: Record<Factor, string> = {
   sleep: 'You are short of sleep',
   load: 'You have trained more than usual this week',
 };
+
+const REST_DAY_OPENING = 'training today would mean';
 
 function describeMainCause(readiness: ReadinessReport): string {
   const [mainComponent] = sortBy(
@@ -72,25 +75,45 @@ function describeReduction({ none, reduced }: DailyWorkout['prescriptions']): st
     changes.push(`${formatReduction(REDUCED_LOAD_FACTOR)} less load`);
   }
   if (isLower((step) => (step.kind === 'sets' ? 0 : step.zone))) changes.push('an easier effort');
-  return changes.length > 0 ? `today has ${formatList(changes)}` : 'keep the effort easy today';
+  return changes.length > 0 ? formatList(changes) : 'an easy effort';
 }
 
-/** One sentence that says why the workout is, or is not, adjusted. */
-export function explainAdjustment(daily: DailyWorkout): string {
-  const { readiness, workout, adjustment, suggestedAdjustment } = daily;
-  const staysDue = adjustment === 'recovery' && (workout.isKey || workout.isTest);
-  const postponement = staysDue ? ` ${workout.title} waits for your next training day.` : '';
+/** What a recovery session does to the planned workout. */
+function describeReplacement({ title, isKey, isTest }: DailyWorkout['workout']): string {
+  return isKey || isTest ? `${title} waits for your next training day.` : `It replaces ${title}.`;
+}
 
-  if (adjustment !== suggestedAdjustment) {
-    return `You chose “${ADJUSTMENT_LABELS[adjustment]}” in place of “${ADJUSTMENT_LABELS[suggestedAdjustment]}”.${postponement}`;
-  }
+function explainOverride({ workout, adjustment, suggestedAdjustment }: DailyWorkout): string {
+  const choice = `You chose “${ADJUSTMENT_LABELS[adjustment]}” in place of “${ADJUSTMENT_LABELS[suggestedAdjustment]}”.`;
+  return adjustment === 'recovery' ? `${choice} ${describeReplacement(workout)}` : choice;
+}
+
+/** Says why the workout is, or is not, adjusted. */
+export function explainAdjustment(
+  daily: DailyWorkout,
+  { isFatigued }: Pick<FatigueAssessment, 'isFatigued'>,
+): string {
+  const { readiness, workout, isDueToday } = daily;
+  if (daily.adjustment !== daily.suggestedAdjustment) return explainOverride(daily);
   if (readiness.band === 'unknown') return 'There is no score today, so the workout is as written.';
-  if (readiness.band === 'green') return 'You are ready. Train as written.';
+  if (readiness.band === 'green') {
+    if (isFatigued) return 'Today is green, but your week shows fatigue. Tap Change to go easier.';
+    return isDueToday
+      ? 'You are ready. Train as written.'
+      : 'If you train today, do it as written.';
+  }
 
   const cause = describeMainCause(readiness);
-  if (readiness.band === 'red') return `${cause}, so today is a recovery session.${postponement}`;
-  if (workout.isTest) {
-    return `${cause}, and a test is never scaled. Do it as written, or leave it for your next training day.`;
+  if (readiness.band === 'red') {
+    const opening = isDueToday ? 'today is' : REST_DAY_OPENING;
+    return `${cause}, so ${opening} a recovery session. ${describeReplacement(workout)}`;
   }
-  return `${cause}, so ${describeReduction(daily.prescriptions)}.`;
+  if (workout.isTest) {
+    const advice = isDueToday
+      ? 'Do it as written, or tap Change to leave it for your next training day.'
+      : 'It is best left for its own day.';
+    return `${cause}, and a test is never scaled. ${advice}`;
+  }
+  const opening = isDueToday ? 'today has' : REST_DAY_OPENING;
+  return `${cause}, so ${opening} ${describeReduction(daily.prescriptions)}.`;
 }

@@ -12,10 +12,10 @@ import { RecordList } from '../../components/ui/RecordList';
 import { Screen } from '../../components/ui/Screen';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 import { buildMaxFigure, describeMax } from './descriptions';
 import { MaxSheet } from './MaxSheet';
 import { MaxTrend } from './MaxTrend';
-import { MissingCatalogueState } from './MissingCatalogueState';
 import { selectLifts, type Lift } from './selectors';
 
 function LiftSummary({ lift, units }: { lift: Lift; units: UnitSystem }) {
@@ -80,7 +80,7 @@ export function LiftScreen() {
   return (
     <Screen title="Max" onBack={goBack}>
       {lifts.length === 0 ? (
-        <MissingCatalogueState />
+        <MissingDownloadState subject="the lifts" />
       ) : (
         <EmptyState
           icon="barbell-outline"

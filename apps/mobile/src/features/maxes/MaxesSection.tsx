@@ -6,9 +6,9 @@ import { screenContentStyle } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 import { LiftRow } from './LiftRow';
 import { MaxSheet } from './MaxSheet';
-import { MissingCatalogueState } from './MissingCatalogueState';
 import { selectLifts, type Lift } from './selectors';
 
 export function MaxesSection() {
@@ -21,7 +21,7 @@ export function MaxesSection() {
   return (
     // The sheet is a descendant, so its Save button needs taps to pass an open keyboard.
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={screenContentStyle}>
-      {lifts.length === 0 ? <MissingCatalogueState /> : null}
+      {lifts.length === 0 ? <MissingDownloadState subject="the lifts" /> : null}
       {liftsWithMax.length > 0 ? (
         <Card label="One-rep maxes" accessory="these set your loads" gap="sm">
           {liftsWithMax.map((lift) => (

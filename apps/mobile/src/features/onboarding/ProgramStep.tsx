@@ -3,6 +3,7 @@ import { formatCount, joinDetails } from '@muster/core/lib/text';
 import { Badge } from '../../components/ui/Badge';
 import { Column } from '../../components/ui/Column';
 import { OptionCard } from '../../components/ui/OptionCard';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 
 interface ProgramStepProps {
   /** The recommended program first. */
@@ -12,6 +13,8 @@ interface ProgramStepProps {
 }
 
 export function ProgramStep({ programs, selectedId, onSelect }: ProgramStepProps) {
+  if (programs.length === 0) return <MissingDownloadState subject="the programs" />;
+
   return (
     <Column role="radiogroup" aria-label="Program" gap="sm">
       {programs.map(({ id, title, summary, weeks, daysPerWeek }, index) => {

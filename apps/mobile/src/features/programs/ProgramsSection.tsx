@@ -2,13 +2,12 @@ import { programCategorySchema, type ProgramCategory } from '@muster/core/catalo
 import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../components/theme';
-import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { screenContentStyle } from '../../components/ui/Screen';
-import { useServices } from '../../session/context';
 import { useAppSelector } from '../../store/hooks';
 import { CATEGORY_LABELS } from './descriptions';
+import { MissingDownloadState } from './MissingDownloadState';
 import { ProgramCard } from './ProgramCard';
 import { selectRankedPrograms } from './selectors';
 
@@ -52,15 +51,10 @@ function CategoryFilter({ value, onChange }: CategoryFilterProps) {
 }
 
 function NoProgramsState() {
-  const { synchronize } = useServices();
+  const programs = useAppSelector(selectRankedPrograms);
+  if (programs.length === 0) return <MissingDownloadState subject="the programs" />;
   return (
-    <EmptyState
-      icon="cloud-download-outline"
-      title="No programs here yet"
-      message="Choose another category, or connect once so that the list can download."
-    >
-      <Button label="Try again" onPress={() => void synchronize()} />
-    </EmptyState>
+    <EmptyState icon="search-outline" title="No programs here" message="Choose another category." />
   );
 }
 

@@ -1,13 +1,16 @@
 import type { BaselineTrend } from '@muster/core/progress/baseline-trend';
 import type { FatigueAssessment, FatigueSign } from '@muster/core/progress/fatigue';
+import type { BaselineField } from '@muster/core/readiness/baseline';
 import { formatDuration, formatNumber } from '@muster/core/units/format';
+import { BASELINE_MEASURES } from '../readiness/measures';
 
 export const FATIGUE_TITLE = 'Fatigue is building';
 
-function describeTrend(name: string, unit: string, trend: BaselineTrend | null): string | null {
+function describeTrend(field: BaselineField, trend: BaselineTrend | null): string | null {
   if (!trend?.usualRange) return null;
+  const { label, unit } = BASELINE_MEASURES[field];
   const { weekMean, position, usualRange } = trend;
-  return `${name} averages ${weekMean} ${unit}, ${position} your usual ${usualRange.join('–')}.`;
+  return `${label} averages ${weekMean} ${unit}, ${position} your usual ${usualRange.join('–')}.`;
 }
 
 /** One sentence for each sign that is present. */
@@ -15,9 +18,11 @@ export function describeSigns({ evidence, signs }: FatigueAssessment): string[] 
   const { load, hrv, restingHr, sleep, redDayCount } = evidence;
   const sentences: Record<FatigueSign, string | null> = {
     load: load && `Your load is ${formatNumber(load.ratio, 2)} times your usual week.`,
-    hrv: describeTrend('HRV', 'ms', hrv),
-    restingHr: describeTrend('Resting HR', 'bpm', restingHr),
-    sleep: sleep && `You are ${formatDuration(sleep.shortfallMinutes * 60)} short of sleep.`,
+    hrv: describeTrend('hrvMs', hrv),
+    restingHr: describeTrend('restingHr', restingHr),
+    sleep:
+      sleep &&
+      `You are ${formatDuration(sleep.shortfallMinutes * 60)} short of sleep over 7 nights.`,
     redDays: `${redDayCount} of the last 7 days were red.`,
   };
   return signs.flatMap((sign) => sentences[sign] ?? []);

@@ -6,11 +6,7 @@ import { formatNumber } from '@muster/core/units/format';
 import { LineChart } from '../../components/charts/LineChart';
 import { Card } from '../../components/ui/Card';
 import { BAND_STYLES } from './bands';
-
-const FIELDS = {
-  hrvMs: { label: 'HRV', unit: 'ms', evidenceKey: 'hrv' },
-  restingHr: { label: 'Resting HR', unit: 'bpm', evidenceKey: 'restingHr' },
-} as const;
+import { BASELINE_MEASURES } from './measures';
 
 interface BaselineCardProps {
   field: BaselineField;
@@ -19,7 +15,7 @@ interface BaselineCardProps {
 }
 
 export function BaselineCard({ field, report, metrics }: BaselineCardProps) {
-  const { label, unit, evidenceKey } = FIELDS[field];
+  const { label, unit, evidenceKey } = BASELINE_MEASURES[field];
   const reading = report.evidence[evidenceKey];
   if (!reading) return null;
 

@@ -3,8 +3,7 @@ import { joinDetails } from '@muster/core/lib/text';
 import { listDayMetrics, type DailyMetric } from '@muster/core/readiness/metric';
 import { formatNumber } from '@muster/core/units/format';
 import { Card } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Row';
-import { Text } from '../../components/ui/Text';
+import { ListRow } from '../../components/ui/ListRow';
 
 function describeActivity(metrics: readonly DailyMetric[], date: LocalDate): string {
   const dayMetrics = listDayMetrics(metrics, date);
@@ -32,12 +31,7 @@ export function DailyActivityCard({
   return (
     <Card label="Activity" accessory="not part of the score" gap="sm">
       {days.map(({ label, description }) => (
-        <Row key={label} accessible justify="space-between">
-          <Text color="muted">{label}</Text>
-          <Text variant="bodyStrong" align="right">
-            {description}
-          </Text>
-        </Row>
+        <ListRow key={label} title={description} subtitle={label} />
       ))}
     </Card>
   );

@@ -1,13 +1,12 @@
-import { formatDate, type DateRange, type LocalDate } from '@muster/core/lib/dates';
+import { formatDate, type LocalDate } from '@muster/core/lib/dates';
 import { formatList } from '@muster/core/lib/text';
-import { countDaysInBand, listReadinessReports } from '@muster/core/progress/readiness-history';
+import { countDaysInBand } from '@muster/core/progress/readiness-history';
 import {
   MIN_AMBER_SCORE,
   MIN_GREEN_SCORE,
   bandSchema,
   getBand,
   type Readiness,
-  type ReadinessInputs,
 } from '@muster/core/readiness/score';
 import { BarChart } from '../../components/charts/BarChart';
 import { BAND_STYLES } from './bands';
@@ -15,13 +14,13 @@ import { BAND_STYLES } from './bands';
 const HEIGHT = 120;
 const MAX_SCORE = 100;
 
-interface ScoreBarsProps {
+interface ReadinessChartProps {
   /** Consecutive days, oldest first. */
   days: readonly Readiness[];
   onPressDate: (date: LocalDate) => void;
 }
 
-export function ScoreBars({ days, onPressDate }: ScoreBarsProps) {
+export function ReadinessChart({ days, onPressDate }: ReadinessChartProps) {
   const bandCounts = bandSchema.options.map((band) => `${countDaysInBand(days, band)} ${band}`);
 
   return (
@@ -41,13 +40,4 @@ export function ScoreBars({ days, onPressDate }: ScoreBarsProps) {
       onPress={(bar) => onPressDate(bar.date)}
     />
   );
-}
-
-interface ReadinessChartProps extends Pick<ScoreBarsProps, 'onPressDate'> {
-  range: DateRange;
-  inputs: ReadinessInputs;
-}
-
-export function ReadinessChart({ range, inputs, onPressDate }: ReadinessChartProps) {
-  return <ScoreBars days={listReadinessReports(range, inputs)} onPressDate={onPressDate} />;
 }

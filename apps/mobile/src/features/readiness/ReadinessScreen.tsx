@@ -1,4 +1,5 @@
 import { formatLongDate, getTrailingRange } from '@muster/core/lib/dates';
+import { listReadinessReports } from '@muster/core/progress/readiness-history';
 import { BASELINE_WINDOW_DAYS } from '@muster/core/readiness/baseline';
 import { calculateReadiness } from '@muster/core/readiness/score';
 import { goBack } from '../../components/navigation';
@@ -41,6 +42,7 @@ export function ReadinessScreen() {
 
   const { inputs, allMetrics } = facts;
   const report = calculateReadiness(date, inputs);
+  const days = listReadinessReports(getTrailingRange(date, CHART_DAYS), inputs);
   const { label, tone } = BAND_STYLES[report.band];
 
   return (
@@ -63,14 +65,11 @@ export function ReadinessScreen() {
       <BaselineCard field="restingHr" report={report} metrics={inputs.metrics} />
       {report.evidence.sleep ? <SleepCard sleep={report.evidence.sleep} /> : null}
       <DailyActivityCard date={date} metrics={inputs.metrics} />
-      <Card label={`Readiness, ${CHART_DAYS} days`} accessory="tap a day to open it">
-        <ReadinessChart
-          key={date}
-          range={getTrailingRange(date, CHART_DAYS)}
-          inputs={inputs}
-          onPressDate={setDate}
-        />
-      </Card>
+      {days.some(({ score }) => score !== null) ? (
+        <Card label={`Readiness, ${CHART_DAYS} days`} accessory="tap a day to open it">
+          <ReadinessChart key={date} days={days} onPressDate={setDate} />
+        </Card>
+      ) : null}
       <SourceRecordsCard date={date} allMetrics={allMetrics} />
     </Screen>
   );

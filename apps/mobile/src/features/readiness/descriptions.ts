@@ -32,7 +32,7 @@ export function describeWorkload({ ratio }: Workload): string {
 
 /** Why there is no score, and what to do about it. */
 export function describeUnknownScore({ evidence }: ReadinessReport, isToday: boolean) {
-  const { dataDayCount, dayMetrics } = evidence;
+  const { dataDayCount, dayMetrics, hasWearableData } = evidence;
   if (dataDayCount === 0) {
     return {
       title: 'No wearable data yet',
@@ -54,7 +54,9 @@ export function describeUnknownScore({ evidence }: ReadinessReport, isToday: boo
   }
   return {
     title: isToday ? 'Nothing yet from last night' : 'Nothing from that night',
-    message: 'Open your wearable’s own app so that it uploads, or enter the morning by hand.',
+    message: hasWearableData
+      ? 'Open your wearable’s own app so that it uploads, or enter the morning by hand.'
+      : 'Enter your sleep and pulse to get a score.',
   };
 }
 

@@ -61,7 +61,13 @@ function SourceLink({ report }: { report: ReadinessReport }) {
   return (
     <Touchable onPress={() => router.push('/readiness')} style={styles.sourceLink}>
       <Row gap="xs">
-        {mainSource ? <Icon name="watch-outline" size={16} color="muted" /> : null}
+        {mainSource ? (
+          <Icon
+            name={mainSource === 'manual' ? 'create-outline' : 'watch-outline'}
+            size={16}
+            color="muted"
+          />
+        ) : null}
         <Column fill>
           <Text variant="small" color="muted">
             {joinDetails(sourceNames, lastSyncAt && `synced ${dayjs(lastSyncAt).format('HH:mm')}`)}
@@ -80,6 +86,7 @@ export function ReadinessCard() {
   const report = useAppSelector(selectTodayReadiness);
   const unknown = report.score === null ? describeUnknownScore(report, true) : null;
   const partialNote = describePartialScore(report);
+  const hasEntry = report.evidence.dayMetrics.some(({ source }) => source === 'manual');
 
   return (
     <Card testID="readiness-card">
@@ -105,7 +112,11 @@ export function ReadinessCard() {
       ) : null}
       {unknown ? (
         <Row>
-          <Button fill label="Enter this morning" onPress={() => router.push('/morning')} />
+          <Button
+            fill
+            label={hasEntry ? 'Edit this morning' : 'Enter this morning'}
+            onPress={() => router.push('/morning')}
+          />
           <Button label="Devices" onPress={() => router.push('/devices')} />
         </Row>
       ) : null}

@@ -31,8 +31,8 @@ export function TodayScreen() {
       <DeviceBanner />
       <ReadinessCard />
       <FatigueNotice />
-      <RecordedActivities />
       <TrainingSection />
+      <RecordedActivities />
       <SyncProblemCard />
       <FuelRemainingCard />
     </Screen>

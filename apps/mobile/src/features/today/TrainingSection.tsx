@@ -3,18 +3,18 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
-import { useServices } from '../../session/context';
 import { selectToday } from '../../store/app-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectLogs } from '../../sync/selectors';
 import { selectDailyWorkout } from '../daily-workout/selectors';
 import { LogRow } from '../history/LogRow';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 import { selectActiveEnrollment, selectActivePlan, selectEnrollments } from '../programs/selectors';
 import { StepBackOffer } from '../programs/StepBackOffer';
+import { PlanEventNotice } from '../train/PlanEventNotice';
 import { WorkoutCard } from './WorkoutCard';
 
 function NoWorkoutCard() {
-  const { synchronize } = useServices();
   const plan = useAppSelector(selectActivePlan);
   const enrollment = useAppSelector(selectActiveEnrollment);
   const hasPausedProgram = useAppSelector(selectEnrollments).some(
@@ -33,17 +33,7 @@ function NoWorkoutCard() {
       </EmptyState>
     );
   }
-  if (enrollment) {
-    return (
-      <EmptyState
-        icon="cloud-download-outline"
-        title="Downloading your program"
-        message="It needs a connection once. After that it works without signal."
-      >
-        <Button label="Try again" onPress={() => void synchronize()} />
-      </EmptyState>
-    );
-  }
+  if (enrollment) return <MissingDownloadState subject="your plan" />;
   if (hasPausedProgram) {
     return (
       <EmptyState
@@ -68,6 +58,13 @@ function NoWorkoutCard() {
       />
     </EmptyState>
   );
+}
+
+function UnreachableEventNotice() {
+  const plan = useAppSelector(selectActivePlan);
+  if (!plan) return null;
+  const status = plan.schedule.eventFit?.status;
+  return status === 'too_soon' || status === 'passed' ? <PlanEventNotice plan={plan} /> : null;
 }
 
 export function TrainingSection() {
@@ -96,6 +93,7 @@ export function TrainingSection() {
       ) : null}
       <StepBackOffer />
       {daily ? <WorkoutCard daily={daily} /> : <NoWorkoutCard />}
+      <UnreachableEventNotice />
     </>
   );
 }

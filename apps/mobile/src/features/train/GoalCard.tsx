@@ -5,7 +5,9 @@ import { findGoalProgress, type GoalProgress } from '@muster/core/training/progr
 import { listCompletedWorkouts } from '@muster/core/training/schedule';
 import { formatClock } from '@muster/core/units/format';
 import { DISTANCE_UNITS, type UnitSystem } from '@muster/core/units/units';
+import { useState } from 'react';
 import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import type { FigureProps } from '../../components/ui/Figure';
 import { FigureRow } from '../../components/ui/FigureRow';
@@ -15,6 +17,7 @@ import { selectUnits } from '../../sync/selectors';
 import { selectBenchmarks } from '../benchmarks/selectors';
 import { formatGoalEvent } from '../programs/descriptions';
 import type { ActivePlan } from '../programs/selectors';
+import { ScheduleSheet } from './ScheduleSheet';
 
 type GoalFigure = FigureProps & { label: string };
 
@@ -77,6 +80,7 @@ export function GoalCard({ plan }: { plan: ActivePlan }) {
   const { program, enrollment, schedule, inputs } = plan;
   const units = useAppSelector(selectUnits);
   const progress = findGoalProgress(program, useAppSelector(selectBenchmarks));
+  const [isScheduling, setIsScheduling] = useState(false);
   const { goalEvent } = program;
   const endDate = enrollment.eventDate ?? schedule.upcoming.at(-1)?.date ?? inputs.today;
   const dayCount = countDaysBetween(inputs.today, endDate);
@@ -101,6 +105,14 @@ export function GoalCard({ plan }: { plan: ActivePlan }) {
           {progress ? describeLastTest(progress) : 'Your first test will show where you stand.'}
         </Text>
       ) : null}
+      {goalEvent && enrollment.eventDate === null ? (
+        <Button
+          icon="calendar-outline"
+          label="Set your days and event"
+          onPress={() => setIsScheduling(true)}
+        />
+      ) : null}
+      {isScheduling ? <ScheduleSheet plan={plan} onClose={() => setIsScheduling(false)} /> : null}
     </Card>
   );
 }

@@ -7,9 +7,9 @@ import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListRow } from '../../components/ui/ListRow';
 import { screenContentStyle } from '../../components/ui/Screen';
-import { useServices } from '../../session/context';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { finishProgram } from '../programs/enrollment-actions';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 import {
   selectActiveEnrollment,
   selectActivePlan,
@@ -58,19 +58,8 @@ function CurrentPlan({ plan, currentWeek }: { plan: ActivePlan; currentWeek: num
 
 function ActiveProgram() {
   const dispatch = useAppDispatch();
-  const { synchronize } = useServices();
   const plan = useAppSelector(selectActivePlan);
-  if (!plan) {
-    return (
-      <EmptyState
-        icon="cloud-download-outline"
-        title="Your plan is not on this phone yet"
-        message="Connect once to download it."
-      >
-        <Button label="Try again" onPress={() => void synchronize()} />
-      </EmptyState>
-    );
-  }
+  if (!plan) return <MissingDownloadState subject="your plan" />;
 
   const currentWeek = getCurrentWeek(plan.schedule);
   if (currentWeek !== undefined) return <CurrentPlan plan={plan} currentWeek={currentWeek} />;

@@ -1,11 +1,14 @@
 import { countWeeksNeeded, type Program } from '@muster/core/catalogue/program';
 import { formatCount } from '@muster/core/lib/text';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Chip } from '../../../components/ui/Chip';
 import { Field } from '../../../components/ui/Field';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { WEEKDAYS, formatWeekdays } from '../descriptions';
+
+/** Seven touch targets fit across a card from this width, in points at the default text size. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 390;
 
 interface WeekdaysFieldProps {
   program: Program;
@@ -21,6 +24,9 @@ function describeSlowerPlan(program: Program, dayCount: number): string | null {
 }
 
 export function WeekdaysField({ program, value, onChange, errorMessage }: WeekdaysFieldProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH;
+
   function toggleWeekday(weekday: number) {
     onChange(
       value.includes(weekday) ? value.filter((other) => other !== weekday) : [...value, weekday],
@@ -36,14 +42,15 @@ export function WeekdaysField({ program, value, onChange, errorMessage }: Weekda
       >
         <Row role="group" aria-label="Training days" wrap style={styles.weekdays}>
           {WEEKDAYS.map(({ weekday, name }) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={name.slice(0, 2)}
-              accessibilityLabel={name}
-              isSelected={value.includes(weekday)}
-              onPress={() => toggleWeekday(weekday)}
-            />
+            <View key={weekday} style={isNarrow ? styles.quarterCell : styles.cell}>
+              <Chip
+                role="checkbox"
+                label={name.slice(0, 2)}
+                accessibilityLabel={name}
+                isSelected={value.includes(weekday)}
+                onPress={() => toggleWeekday(weekday)}
+              />
+            </View>
           ))}
         </Row>
       </Field>
@@ -52,5 +59,8 @@ export function WeekdaysField({ program, value, onChange, errorMessage }: Weekda
   );
 }
 
-// Seven touch targets fit across a card on most phones only with this narrow gap.
-const styles = StyleSheet.create({ weekdays: { gap: 2 } });
+const styles = StyleSheet.create({
+  weekdays: { gap: 2 },
+  cell: { flexGrow: 1 },
+  quarterCell: { width: '24%' },
+});

@@ -9,19 +9,12 @@ import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { FigureRow } from '../../../components/ui/FigureRow';
 import { Text } from '../../../components/ui/Text';
+import { BASELINE_MEASURES } from '../../readiness/measures';
 import { POSITION_LABELS } from './range-positions';
 
-const FIELDS = {
-  hrvMs: {
-    label: 'HRV',
-    unit: 'ms',
-    positionTones: { below: 'amber', within: 'green', above: 'info', unknown: 'neutral' },
-  },
-  restingHr: {
-    label: 'Resting HR',
-    unit: 'bpm',
-    positionTones: { below: 'info', within: 'green', above: 'amber', unknown: 'neutral' },
-  },
+const POSITION_TONES = {
+  hrvMs: { below: 'amber', within: 'green', above: 'info', unknown: 'neutral' },
+  restingHr: { below: 'info', within: 'green', above: 'amber', unknown: 'neutral' },
 } as const;
 
 interface BaselineTrendCardProps {
@@ -32,9 +25,9 @@ interface BaselineTrendCardProps {
 }
 
 export function BaselineTrendCard({ field, trend, range, metrics }: BaselineTrendCardProps) {
-  const { label, unit, positionTones } = FIELDS[field];
+  const { label, unit } = BASELINE_MEASURES[field];
   const { source, weekMean, usualRange, position } = trend;
-  const tone = positionTones[position];
+  const tone = POSITION_TONES[field][position];
   const days = listRollingMeans(metrics, { field, source }, range);
   const rangeNote = usualRange
     ? `Shaded: your range over the ${BASELINE_WINDOW_DAYS} days before this week.`

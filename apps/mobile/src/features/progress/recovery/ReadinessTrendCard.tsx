@@ -14,7 +14,7 @@ import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { FigureRow } from '../../../components/ui/FigureRow';
 import { BAND_STYLES } from '../../readiness/bands';
-import { ScoreBars } from '../../readiness/ReadinessChart';
+import { ReadinessChart } from '../../readiness/ReadinessChart';
 import { HeadlineFigure } from '../HeadlineFigure';
 
 const SCORED_BANDS = ['green', 'amber', 'red'] as const;
@@ -83,7 +83,7 @@ export function ReadinessTrendCard({ range, inputs }: ReadinessTrendCardProps) {
         title={`${days.length}-day average`}
         subtitle={describeLastWeek(days, meanScore)}
       />
-      <ScoreBars days={days} onPressDate={(date) => router.push(`/readiness?date=${date}`)} />
+      <ReadinessChart days={days} onPressDate={(date) => router.push(`/readiness?date=${date}`)} />
       <BandCounts days={days} />
     </Card>
   );
