@@ -74,6 +74,13 @@ test.describe('with two maxes', () => {
     await expectAccessible(page);
   });
 
+  test('Progress shows the lift’s trend', async ({ page, server }) => {
+    await page.goto(`${server.url}/app/progress?section=lifts`);
+
+    await expect(getChart(page, 'Back squat, 2 maxes. Up 10 kg')).toBeVisible();
+    await expectAccessible(page);
+  });
+
   test('editing the older max leaves the newer one current', async ({ page }) => {
     await getButton(page, /^130 kg/).click();
     await page.getByLabel('One-rep max, kg').fill('145');

@@ -68,6 +68,7 @@ test('an AMRAP logs its rounds', async ({ page, startWorkout }) => {
   await startWorkout([createBlock([STEPS.pushUp], { clock: { type: 'amrap', durationSec: 600 } })]);
   await getButton(page, 'Start AMRAP 10 min').click();
   await getButton(page, '+1 round').click({ clickCount: 3 });
+  await expectAccessible(page);
   await page.clock.fastForward('11:00');
   await finishWorkout(page);
 

@@ -113,6 +113,14 @@ test.describe('in kilograms', () => {
     await expect(getInput(page, 'Minutes')).toHaveValue('40');
   });
 
+  test('logging the unticked sets adds their planned time', async ({ page }) => {
+    await getButton(page, 'Finish').click();
+
+    await page.getByRole('switch', { name: /^Also log/ }).click();
+
+    await expect(getInput(page, 'Minutes')).toHaveValue('15');
+  });
+
   test('a long duration is queried and then saved in full', async ({ page }) => {
     await getButton(page, 'Finish').click();
     await chooseSessionRpe(page, 4);

@@ -126,7 +126,7 @@ test('no input makes a Finish unsaveable', () => {
   fc.assert(
     fc.property(session, fc.boolean(), (states, includesPendingSets) => {
       for (const { draft, nowMs } of states) {
-        const { durationMin } = previewFinish(draft, nowMs);
+        const { durationMin } = previewFinish(draft, nowMs, { includesPendingSets });
         const content = buildLogContent(
           draft,
           { sessionRpe: 5, durationMin, includesPendingSets },

@@ -37,6 +37,25 @@ describe('the suggested duration', () => {
     const draft = editSet(ruckDraft, FIRST_SET, { field: 'durationSec', value: 2520 }, START_MS);
     expect(previewFinish(draft, START_MS).durationMin).toBe(42);
   });
+
+  test('is the typed time of an outing that was cut short', () => {
+    const draft = editSet(ruckDraft, FIRST_SET, { field: 'durationSec', value: 600 }, START_MS);
+    expect(previewFinish(draft, START_MS).durationMin).toBe(10);
+  });
+
+  test('is estimated for a set that is ticked afterwards without a time', () => {
+    const draft = completeSet(ruckDraft, FIRST_SET, getInstantMs(5));
+    // 4 km at the default ruck pace of 10:30 a km.
+    expect(previewFinish(draft, getInstantMs(10))).toMatchObject({
+      durationMin: 42,
+      isDurationEstimated: true,
+    });
+  });
+
+  test('includes the planned time of unticked sets that are logged', () => {
+    const draft = createTestDraft([createBlock([STEPS.jog, STEPS.ruck])]);
+    expect(previewFinish(draft, START_MS, { includesPendingSets: true }).durationMin).toBe(52);
+  });
 });
 
 describe('isUnusualDuration', () => {

@@ -10,7 +10,8 @@ import {
   type LoggedSet,
 } from '../training/log';
 import type { Prescription } from '../training/prescription';
-import { calculateWorkoutTotals } from '../training/totals';
+import { isFixedTimeBlock } from '../training/reduction';
+import { calculateWorkoutTotals, estimateStepDuration } from '../training/totals';
 import {
   countCompletedSets,
   countPendingSets,
@@ -21,6 +22,8 @@ import { stopTimer } from './stop-timer';
 
 /** A duration is queried above this many minutes and above twice the plan's estimate. */
 const MIN_UNUSUAL_DURATION_MIN = 240;
+/** Sets completed in less than this fraction of their estimate were ticked after the workout. */
+const MIN_MEASURED_FRACTION = 0.5;
 
 export const finishFormSchema = logContentSchema
   .pick({ sessionRpe: true, durationMin: true, notes: true })
@@ -31,20 +34,47 @@ export type FinishForm = z.infer<typeof finishFormSchema>;
  * The time from Start to the last set, so that a forgotten Finish adds nothing. It is at least the
  * sets' own time, for an outing that is typed in afterwards.
  */
-function suggestDurationMin(draft: WorkoutDraft): number {
+function measureDurationSec(draft: WorkoutDraft): number {
   const startMs = Date.parse(draft.snapshot.startedAt);
   const completedSets = draft.exercises.flatMap(({ sets }) => sets).filter(isSetCompleted);
   const lastSetMs = Math.max(startMs, ...completedSets.map((set) => set.completedAtMs ?? startMs));
   const loggedSec = sumBy(completedSets, ({ values }) => values.durationSec ?? 0);
-  const durationSec = Math.max((lastSetMs - startMs) / 1000, loggedSec);
-  return clamp(roundHalfUp(durationSec / 60), 1, MAX_DURATION_MIN);
+  return Math.max((lastSetMs - startMs) / 1000, loggedSec);
+}
+
+/** The planned time of one of the exercise's sets, with its rest. */
+function estimateSetSec(draft: WorkoutDraft, exercise: Exercise): number {
+  const { step, sets } = exercise;
+  const block = getExerciseBlock(draft, exercise);
+  if (isFixedTimeBlock(block)) return block.clock.durationSec / block.steps.length / sets.length;
+  if (step.kind === 'steady') return sets[0]?.values.durationSec ?? estimateStepDuration(step);
+  return estimateStepDuration(step) / sets.length;
+}
+
+function suggestDuration(draft: WorkoutDraft, includesPendingSets: boolean) {
+  const estimateDurationSec = (countSets: (exercise: Exercise) => number) =>
+    sumBy(draft.exercises, (exercise) => countSets(exercise) * estimateSetSec(draft, exercise));
+
+  const measuredSec = measureDurationSec(draft);
+  const estimatedSec = estimateDurationSec(countCompletedSets);
+  const completedSec =
+    measuredSec < MIN_MEASURED_FRACTION * estimatedSec ? estimatedSec : measuredSec;
+  const totalSec = completedSec + (includesPendingSets ? estimateDurationSec(countPendingSets) : 0);
+  return {
+    durationMin: clamp(roundHalfUp(totalSec / 60), 1, MAX_DURATION_MIN),
+    isDurationEstimated: totalSec > measuredSec,
+  };
 }
 
 /** What a Finish at `nowMs` would log, with an open clock's measurements counted. */
-export function previewFinish(draft: WorkoutDraft, nowMs: number) {
+export function previewFinish(
+  draft: WorkoutDraft,
+  nowMs: number,
+  { includesPendingSets = false } = {},
+) {
   const stopped = stopTimer(draft, nowMs);
   return {
-    durationMin: suggestDurationMin(stopped),
+    ...suggestDuration(stopped, includesPendingSets),
     completedSetCount: sumBy(stopped.exercises, countCompletedSets),
     pendingSetCount: sumBy(stopped.exercises, countPendingSets),
   };

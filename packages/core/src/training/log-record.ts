@@ -48,6 +48,15 @@ export const logRecordSchema = logSummarySchema.extend({
 export type LogRecord = z.infer<typeof logRecordSchema>;
 export type DetailedLogRecord = LogSummary & { versions: LogVersion[] };
 
+/** An endurance-only session with an untimed main set counts with the session's duration. */
+function calculateEnduranceSec({ sets, durationMin }: LogVersion): number {
+  const mainSets = sets.filter((set) => !set.isPreparatory);
+  const isUntimedOuting =
+    mainSets.every((set) => set.isEndurance) && mainSets.some((set) => !set.durationSec);
+  if (isUntimedOuting) return durationMin * 60;
+  return sumBy(sets, (set) => (set.isEndurance ? (set.durationSec ?? 0) : 0));
+}
+
 /**
  * Returns null when every live version is a deletion. An edit therefore survives a concurrent
  * deletion from another phone, and no logged set is lost.
@@ -76,7 +85,7 @@ export function buildLogRecord(
     plannedWorkoutId: winner.plannedWorkoutId,
     activityId: winner.activityId,
     setCount: winner.sets.filter((set) => !set.isEndurance && !set.isPreparatory).length,
-    enduranceSec: sumBy(enduranceSets, (set) => set.durationSec ?? 0),
+    enduranceSec: calculateEnduranceSec(winner),
     distanceM: sumBy(enduranceSets, (set) => set.distanceM ?? 0),
     gainM: sumBy(enduranceSets, (set) => set.gainM ?? 0),
     versionIds: versions.map((version) => version.versionId),

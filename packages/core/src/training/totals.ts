@@ -46,7 +46,7 @@ export function estimateSetDuration(step: PrescribedStep): number {
   return (step.distanceM / 1000) * pace + (step.gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
 }
 
-function estimateStepDuration(step: PrescribedStep): number {
+export function estimateStepDuration(step: PrescribedStep): number {
   if (step.kind === 'steady') return estimateSetDuration(step);
   const sideCount = step.kind === 'sets' && step.isPerSide ? 2 : 1;
   const workUpSec = step.kind === 'sets' && step.pctOfMax !== undefined ? WORK_UP_DURATION_SEC : 0;

@@ -15,7 +15,7 @@ import { useHistory } from './use-history';
 
 const INITIAL_ROW_COUNT = 7;
 /** In screens of rows that stay mounted. */
-const WINDOW_SIZE = 5;
+const WINDOW_SIZE = 2;
 
 function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
   const month = formatDate(log.date, 'MMMM YYYY');

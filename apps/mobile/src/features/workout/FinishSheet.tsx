@@ -57,6 +57,21 @@ export function FinishSheet({
     }),
   );
   const pendingSetsLabel = `Also log ${formatCount(pendingSetCount, 'unticked set')}`;
+  const suggestion = previewFinish(draft, openedAtMs, {
+    includesPendingSets: includesPendingSets.value,
+  });
+  const durationSource = suggestion.isDurationEstimated
+    ? 'Estimated from your sets'
+    : 'Counted up to your last set';
+
+  function handlePendingSetsChange(isIncluded: boolean) {
+    includesPendingSets.onChange(isIncluded);
+    const isDurationEdited = duration.value !== suggestion.durationMin;
+    if (isDurationEdited) return;
+    duration.onChange(
+      previewFinish(draft, openedAtMs, { includesPendingSets: isIncluded }).durationMin,
+    );
+  }
 
   return (
     <Sheet title="Finish workout" isDirty={Boolean(notes.value)} onClose={onClose}>
@@ -67,19 +82,25 @@ export function FinishSheet({
         />
       ) : null}
       <RpeField {...sessionRpe} />
-      <NumberField
-        {...duration}
-        label="Minutes"
-        hint={`Counted up to your last set. The plan was ${formatEstimatedDuration(prescription)}.`}
-      />
-      <NotesField {...notes} />
       {pendingSetCount > 0 ? (
         <ListRow
           title={pendingSetsLabel}
           subtitle="Leave this off to log only what you ticked."
-          trailing={<Toggle {...includesPendingSets} label={pendingSetsLabel} />}
+          trailing={
+            <Toggle
+              {...includesPendingSets}
+              label={pendingSetsLabel}
+              onChange={handlePendingSetsChange}
+            />
+          }
         />
       ) : null}
+      <NumberField
+        {...duration}
+        label="Minutes"
+        hint={`${durationSource}. The plan was ${formatEstimatedDuration(prescription)}.`}
+      />
+      <NotesField {...notes} />
       <Notice tone="red" message={save.errorMessage} />
       <Button
         variant="primary"
