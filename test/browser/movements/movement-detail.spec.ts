@@ -106,3 +106,11 @@ test('an unknown movement is explained', async ({ page, server, athlete }) => {
 
   await expect(page.getByText('Movement not found')).toBeVisible();
 });
+
+test('a movement that could not be loaded offers a retry', async ({ page, server, athlete }) => {
+  await page.route(`${server.url}/movements`, (route) => route.abort());
+  await openApp(page, server, athlete, '/movement/deadlift');
+
+  await expect(getButton(page, 'Try again')).toBeVisible();
+  await expect(page.getByText('Movement not found')).toBeHidden();
+});

@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { goBack } from '../../components/navigation';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { LoadingState } from '../../components/ui/LoadingState';
 import { NumberedList } from '../../components/ui/NumberedList';
 import { Screen } from '../../components/ui/Screen';
-import { useAppSelector } from '../../store/hooks';
-import { selectMovementsById } from '../programs/selectors';
 import { Demonstration } from './Demonstration';
 import { MovementMaxCard } from './MovementMaxCard';
+import { useMovement } from './use-movement';
 
 const KIND_LABELS: Record<MovementKind, string> = {
   barbell: 'Barbell',
@@ -23,16 +23,20 @@ const KIND_LABELS: Record<MovementKind, string> = {
 
 export function MovementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const movement = useAppSelector(selectMovementsById).get(id);
+  const { movement, isFetched, ...loading } = useMovement(id);
 
   if (!movement) {
     return (
       <Screen title="Movement" onBack={goBack}>
-        <EmptyState
-          icon="barbell-outline"
-          title="Movement not found"
-          message="It is not on this phone. Connect to the internet, then open it from your workout."
-        />
+        {isFetched ? (
+          <EmptyState
+            icon="barbell-outline"
+            title="Movement not found"
+            message="Go back, and open it from your workout."
+          />
+        ) : (
+          <LoadingState {...loading} />
+        )}
       </Screen>
     );
   }
