@@ -40,7 +40,7 @@ async function loadEvent(executor: Executor, notification: Notification): Promis
 export function createFanOut({ db, logger }: Dependencies, registry: SocketRegistry) {
   const lastDeliveryByRoomId = new Map<string, Promise<void>>();
 
-  async function deliver(notification: Notification) {
+  async function deliverNotification(notification: Notification) {
     const sessionIds =
       notification.type === 'roomChanged'
         ? await listRoomSessionIds(db, notification.roomId)
@@ -52,7 +52,7 @@ export function createFanOut({ db, logger }: Dependencies, registry: SocketRegis
   async function deliverWithRetry(notification: Notification) {
     while (!registry.isEmpty()) {
       try {
-        return await deliver(notification);
+        return await deliverNotification(notification);
       } catch (err) {
         logger.error({ err, roomId: notification.roomId }, 'Chat fan-out failed');
         if (!isDatabaseUnavailable(err)) return;

@@ -37,7 +37,7 @@ export function createNotificationListener(
   let reconnectTimeout: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  async function connect() {
+  async function openConnection() {
     client = new pg.Client({
       connectionString: settings.DATABASE_URL,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -49,15 +49,16 @@ export function createNotificationListener(
       if (payload) onNotification(JSON.parse(payload) as Notification);
     });
     client.once('end', () => {
-      if (!isStopped) reconnectTimeout = setTimeout(() => void reconnect(), RECONNECT_DELAY_MS);
+      if (!isStopped)
+        reconnectTimeout = setTimeout(() => void reopenConnection(), RECONNECT_DELAY_MS);
     });
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
   }
 
-  async function reconnect() {
+  async function reopenConnection() {
     try {
-      await connect();
+      await openConnection();
       onReconnect();
     } catch (err) {
       logger.warn({ err }, 'Chat listener failed to reconnect');
@@ -67,7 +68,7 @@ export function createNotificationListener(
   }
 
   return {
-    start: connect,
+    start: openConnection,
     async stop() {
       isStopped = true;
       clearTimeout(reconnectTimeout);

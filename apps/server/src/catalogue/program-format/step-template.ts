@@ -78,37 +78,37 @@ export function createStepTemplateSchema(movementsById: ReadonlyMap<string, Move
 }
 
 export function buildStep(template: StepTemplate, resolveVariable: VariableResolver): Step {
-  const resolve = (value: number | Variable | undefined) =>
+  const resolveOptionalValue = (value: number | Variable | undefined) =>
     value === undefined ? undefined : resolveValue(value, resolveVariable);
 
   const kind = getStepKind(template);
   const common = {
     movementId: template.movement.id,
-    durationSec: resolve(template.time),
-    distanceM: resolve(template.distance),
+    durationSec: resolveOptionalValue(template.time),
+    distanceM: resolveOptionalValue(template.distance),
     notes: template.notes,
   };
   const repetition = {
-    sets: resolve(template.sets ?? template.repeats) ?? 1,
-    restSec: resolve(template.rest),
+    sets: resolveOptionalValue(template.sets ?? template.repeats) ?? 1,
+    restSec: resolveOptionalValue(template.rest),
   };
   if (kind === 'sets') {
     return {
       kind,
       ...common,
       ...repetition,
-      reps: resolve(template.reps),
+      reps: resolveOptionalValue(template.reps),
       isPerSide: template.perSide,
-      pctOfMax: resolve(template.ofMax),
-      loadKg: resolve(template.load),
+      pctOfMax: resolveOptionalValue(template.ofMax),
+      loadKg: resolveOptionalValue(template.load),
     };
   }
 
   const effort = {
-    zone: resolve(template.zone) ?? 1,
-    gainM: resolve(template.gain),
-    packKg: resolve(template.pack),
-    paceSecPerKm: resolve(template.pace),
+    zone: resolveOptionalValue(template.zone) ?? 1,
+    gainM: resolveOptionalValue(template.gain),
+    packKg: resolveOptionalValue(template.pack),
+    paceSecPerKm: resolveOptionalValue(template.pace),
   };
   return kind === 'steady'
     ? { kind, ...common, ...effort }
