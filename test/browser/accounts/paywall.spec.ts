@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setPaidUntil } from '@muster/server/accounts/subscriptions';
 import dayjs from 'dayjs';
+import { expectAccessible } from '../../support/accessibility';
 import { endSubscription } from '../../support/accounts';
 import { createAthlete, seedTraining } from '../../support/athlete';
 import { getButton, openApp, setAirplaneMode } from '../../support/browser';
