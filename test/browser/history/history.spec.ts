@@ -132,7 +132,7 @@ test('a rejected log shows the reason and syncs on Retry', async ({ page, server
   await expect(page.getByText('synced', { exact: true })).toBeVisible();
 });
 
-test('an older log keeps its totals offline and fetches its sets online', async ({
+test('an older log keeps its totals offline and fetches its sets on reconnection', async ({
   page,
   server,
   athlete,
@@ -146,7 +146,6 @@ test('an older log keeps its totals offline and fetches its sets online', async 
   await expect(page.getByText('360Load')).toBeVisible();
   await getButton(page, 'Try again').waitFor();
   await setAirplaneMode(page, false);
-  await getButton(page, 'Try again').click();
 
   await expect(page.getByText('100 kg × 5')).toBeVisible();
 });

@@ -88,3 +88,11 @@ test('set-up refuses a max that is not a weight', async ({ page, server, athlete
   await expect(page.getByRole('alert')).toHaveText('Enter the most you can lift once.');
   await expectAccessible(page);
 });
+
+test('the catalogue lists every program', async ({ page, server, athlete }) => {
+  const { body } = await athlete.request('GET', '/programs');
+
+  await openApp(page, server, athlete, '/train?section=programs');
+
+  await expect(getRow(page, 'days a week')).toHaveCount(body.items.length);
+});

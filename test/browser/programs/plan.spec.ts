@@ -94,6 +94,17 @@ test('Today leads to the max that a load is waiting for', async ({ page, openPla
   await expect(getHeading(page, 'Back squat')).toBeVisible();
 });
 
+test('Today shows the pace that a test has set', async ({ page, athlete, openPlan }) => {
+  const items = [
+    createBenchmark({ kind: 'ruck', distanceM: 6437, packKg: 12, valueSec: 3600, date: MONDAY }),
+  ];
+  await athlete.request('PUT', '/benchmarks', { items });
+
+  await openPlan({ route: '/' });
+
+  await expect(page.getByTestId('workout-card')).toContainText(/kg · \d+:\d\d \/km/);
+});
+
 test('after a week without training, Today offers to step back', async ({ page, openPlan }) => {
   await openPlan({ today: '2027-02-01', doneCount: 12, route: '/' });
   await expect(page.getByTestId('workout-card')).toContainText('Week 4, day 1');

@@ -14,8 +14,8 @@ import { QuickLogSheet } from './QuickLogSheet';
 import { useHistory } from './use-history';
 
 const INITIAL_ROW_COUNT = 7;
-/** In screens of rows that stay mounted. */
-const WINDOW_SIZE = 2;
+/** In screens of rows that stay mounted. With fewer, a fast scroll on the web can stall paging. */
+const WINDOW_SIZE = 5;
 
 function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
   const month = formatDate(log.date, 'MMMM YYYY');

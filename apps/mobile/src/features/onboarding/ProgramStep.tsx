@@ -1,8 +1,8 @@
 import type { ProgramSummary } from '@muster/core/catalogue/program';
-import { formatCount, joinDetails } from '@muster/core/lib/text';
 import { Badge } from '../../components/ui/Badge';
 import { Column } from '../../components/ui/Column';
 import { OptionCard } from '../../components/ui/OptionCard';
+import { formatProgramLength } from '../programs/descriptions';
 import { MissingDownloadState } from '../programs/MissingDownloadState';
 
 interface ProgramStepProps {
@@ -17,8 +17,9 @@ export function ProgramStep({ programs, selectedId, onSelect }: ProgramStepProps
 
   return (
     <Column role="radiogroup" aria-label="Program" gap="sm">
-      {programs.map(({ id, title, summary, weeks, daysPerWeek }, index) => {
-        const facts = joinDetails(formatCount(weeks, 'week'), `${daysPerWeek} days a week`);
+      {programs.map((program, index) => {
+        const { id, title, summary } = program;
+        const facts = formatProgramLength(program);
         return (
           <OptionCard
             key={id}

@@ -68,7 +68,6 @@ export function ProgramsSection() {
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ProgramCard program={item} isRecommended={item === programs[0]} />}
       initialNumToRender={INITIAL_CARD_COUNT}
-      windowSize={2}
       contentContainerStyle={screenContentStyle}
       ListHeaderComponent={<CategoryFilter value={category} onChange={setCategory} />}
       ListEmptyComponent={NoProgramsState}

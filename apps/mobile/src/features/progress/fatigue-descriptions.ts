@@ -21,8 +21,7 @@ export function describeSigns({ evidence, signs }: FatigueAssessment): string[] 
     hrv: describeTrend('hrvMs', hrv),
     restingHr: describeTrend('restingHr', restingHr),
     sleep:
-      sleep &&
-      `You are ${formatDuration(sleep.shortfallMinutes * 60)} short of sleep over 7 nights.`,
+      sleep && `You are ${formatDuration(sleep.shortfallMinutes * 60)} short of sleep this week.`,
     redDays: `${redDayCount} of the last 7 days were red.`,
   };
   return signs.flatMap((sign) => sentences[sign] ?? []);

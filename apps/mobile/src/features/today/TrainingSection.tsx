@@ -48,7 +48,7 @@ function NoWorkoutCard() {
   return (
     <EmptyState
       icon="barbell-outline"
-      title="No program yet"
+      title="Nothing planned"
       message="Choose one, and Muster will fit each workout to your readiness."
     >
       <Button

@@ -1,4 +1,3 @@
-import { formatDate } from '@muster/core/lib/dates';
 import { formatEstimatedDuration } from '@muster/core/training/step-format';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +15,7 @@ import { AdjustmentSheet } from '../daily-workout/AdjustmentSheet';
 import { explainAdjustment } from '../daily-workout/explanation';
 import type { DailyWorkout } from '../daily-workout/selectors';
 import { StepComparison } from '../daily-workout/StepComparison';
+import { formatPlanDate } from '../programs/descriptions';
 import { selectFatigue } from '../progress/selectors';
 import { selectHasDraft } from '../workout/selectors';
 import { useOpenWorkout } from '../workout/use-open-workout';
@@ -32,9 +32,7 @@ export function WorkoutCard({ daily }: { daily: DailyWorkout }) {
 
   const { program, workout, adjustment, prescriptions, isDueToday } = daily;
   const prescription = prescriptions[adjustment];
-  const context = isDueToday
-    ? program.title
-    : `Next: ${formatDate(daily.scheduledDate, 'ddd D MMM')}`;
+  const context = isDueToday ? program.title : `Next: ${formatPlanDate(daily.scheduledDate)}`;
   const position = `Week ${workout.week}, day ${workout.day}`.replaceAll(' ', NO_BREAK_SPACE);
 
   return (

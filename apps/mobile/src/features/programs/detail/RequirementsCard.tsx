@@ -1,4 +1,5 @@
 import type { Program } from '@muster/core/catalogue/program';
+import { roundToIncrement } from '@muster/core/lib/math';
 import { roundPackWeight } from '@muster/core/training/weights';
 import {
   formatDistance,
@@ -6,13 +7,18 @@ import {
   formatElevation,
   formatWeight,
 } from '@muster/core/units/format';
-import type { UnitSystem } from '@muster/core/units/units';
+import { ELEVATION_UNITS, type UnitSystem } from '@muster/core/units/units';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUnits } from '../../../sync/selectors';
+
+/** To the nearest 100 m or 100 ft. */
+function formatApproximateGain(gainM: number, units: UnitSystem): string {
+  return formatElevation(roundToIncrement(gainM, 100 * ELEVATION_UNITS[units].factor), units);
+}
 
 function describeEntry(entry: Program['entry'], units: UnitSystem): string[] {
   const { weeklyDurationSec, longestRunSec, longestWalkM, packKg, weeklyGainM } = entry;
@@ -23,7 +29,7 @@ function describeEntry(entry: Program['entry'], units: UnitSystem): string[] {
       `You have walked ${formatDistance(longestWalkM, units)} in one outing this past month.`,
     packKg && `You are used to a pack of ${formatWeight(roundPackWeight(packKg, units), units)}.`,
     weeklyGainM &&
-      `You climb about ${formatElevation(weeklyGainM, units)} a week, on hills or stairs.`,
+      `You climb about ${formatApproximateGain(weeklyGainM, units)} a week, on hills or stairs.`,
   ];
   return sentences.filter((sentence) => typeof sentence === 'string');
 }
