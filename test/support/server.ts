@@ -1,9 +1,11 @@
+import { randomInt } from 'node:crypto';
 import { startDevServer, type DevServerOptions } from '@muster/dev/server/dev-server';
-import getPort from 'get-port';
+import getPort, { portNumbers } from 'get-port';
 import { createScratchDatabase } from './database';
 
+/** Stays below the ephemeral range, where an outgoing connection could take the port first. */
 export function getFreePort() {
-  return getPort({ host: '127.0.0.1' });
+  return getPort({ host: '127.0.0.1', port: portNumbers(randomInt(16_000, 32_000), 32_767) });
 }
 
 /** Starts the real server, with the dev stand-ins, on a scratch database without content. */

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
 import { getApiUrl } from './api-url';
@@ -10,6 +9,7 @@ import { photoLibrary } from './photo-library';
 import { pickFile } from './pick-file';
 import { deleteSharedFiles, shareFile } from './share-file';
 import { shareText } from './share-text';
+import { storage } from './storage';
 import { tokenStorage } from './token-storage';
 import { videoFiles } from './video-files';
 import { workoutFeedback } from './workout-feedback';
@@ -18,7 +18,7 @@ import { workoutFeedback } from './workout-feedback';
 export const commonAdapters = {
   apiUrl: getApiUrl(),
   fetch: (url, init) => fetch(url, init),
-  storage: AsyncStorage,
+  storage,
   tokenStorage,
   lifecycle,
   getCurrentTime: () => new Date(),

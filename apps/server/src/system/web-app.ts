@@ -1,6 +1,5 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 
 const WEB_BASE_PATH = '/app';
@@ -29,7 +28,6 @@ export function createWebApp(webDirectory: string): Hono {
       contentSecurityPolicy: CONTENT_SECURITY_POLICY,
       crossOriginOpenerPolicy: false,
     }),
-    compress(),
     async (context, next) => {
       await next();
       const isImmutable = context.res.ok && HASHED_FILE_PATH.test(context.req.path);
@@ -37,6 +35,7 @@ export function createWebApp(webDirectory: string): Hono {
     },
     serveStatic({
       root: webDirectory,
+      precompressed: true,
       rewriteRequestPath: (path) =>
         HASHED_FILE_PATH.test(path) || path.endsWith('.ico')
           ? path.slice(WEB_BASE_PATH.length)
