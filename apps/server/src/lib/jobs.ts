@@ -72,6 +72,8 @@ export function startJobRunner(
     pgPool: db.$client,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Without batching, `stop` does not wait for a job's result to be written, and it runs again.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(logger),
     taskList: Object.fromEntries(
       handlers.map((handler) => [handler.name, (payload: unknown) => handler.run(payload)]),
