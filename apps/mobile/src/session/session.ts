@@ -6,7 +6,7 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import type { Ports } from '../ports';
-import { appActivated, appFeature, stateFlushed } from '../store/app-slice';
+import { appActivated, appFeature, selectIsStorageFailing, stateFlushed } from '../store/app-slice';
 import { createUserPersistence } from '../store/persistence';
 import type { Retention } from '../store/slice-definition';
 import type { AppDispatch, Feature, RootState, Services } from '../store/types';
@@ -59,7 +59,8 @@ export async function openSession(options: SessionOptions): Promise<Session> {
     }),
     async persistState() {
       const isPersisted = await persistence.flushState();
-      store.dispatch(stateFlushed({ isPersisted }));
+      const wasPersisted = !selectIsStorageFailing(store.getState());
+      if (isPersisted !== wasPersisted) store.dispatch(stateFlushed({ isPersisted }));
       return isPersisted;
     },
     synchronize: () => synchronize(),

@@ -1,9 +1,10 @@
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
-import { spacing, type SpacingName } from '../theme';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { alignStyles, gapStyles } from '../style-variants';
+import type { SpacingName } from '../theme';
 
 interface ColumnProps extends ViewProps {
   gap?: SpacingName;
-  align?: FlexStyle['alignItems'];
+  align?: keyof typeof alignStyles;
   /** Takes an equal share of the parent's free space. */
   fill?: boolean;
 }
@@ -12,7 +13,7 @@ export function Column({ gap = 'none', align, fill, style, ...props }: ColumnPro
   return (
     <View
       {...props}
-      style={[fill && styles.fill, { gap: spacing[gap], alignItems: align }, style]}
+      style={[fill && styles.fill, gapStyles[gap], align && alignStyles[align], style]}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { screenContentStyle } from './Screen';
 
+const FIRST_SCREEN_RECORD_COUNT = 5;
 /** In viewport heights. */
 const WINDOW_SIZE = 3;
 
@@ -21,6 +22,7 @@ export function RecordList<Item extends { id: string }>(props: RecordListProps<I
   return (
     <FlatList
       data={records}
+      initialNumToRender={FIRST_SCREEN_RECORD_COUNT}
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={screenContentStyle}

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { createStyleVariants } from '../style-variants';
 import {
   colors,
   fonts,
@@ -20,10 +21,16 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
     <NativeText
       maxFontSizeMultiplier={isHeadline ? maxFontScales.headline : maxFontScales.body}
       {...props}
-      style={[styles.base, styles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.base, styles[variant], colorStyles[color], align && styles[align], style]}
     />
   );
 }
 
 // `flexShrink` makes text wrap inside a row on a phone, as it does in a browser.
-const styles = StyleSheet.create({ ...textVariants, base: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  ...textVariants,
+  base: { flexShrink: 1 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const colorStyles = createStyleVariants(colors, (color) => ({ color }));
