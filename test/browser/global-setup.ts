@@ -1,5 +1,5 @@
-import { runExpo } from '../support/expo';
+import { exportApp } from '../support/expo';
 
 export default async function exportDevApp() {
-  if (!process.env.SKIP_WEB_EXPORT) await runExpo('dev', ['export', '--platform', 'web']);
+  if (!process.env.SKIP_WEB_EXPORT) await exportApp('dev', 'web');
 }

@@ -2,7 +2,7 @@ import { mkdtemp, readFile, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { runExpo } from '../support/expo';
+import { exportApp } from '../support/expo';
 
 const EXPORT_TIMEOUT_MS = 600_000;
 const DEV_OR_TEST_MODULE = /^(\.\.\/|\/)*(dev|test)\//;
@@ -22,14 +22,13 @@ async function listBundledModules(directory: string) {
 async function exportBundles(workspace, platform: string) {
   const directory = await mkdtemp(path.join(tmpdir(), 'muster-export-'));
   try {
-    await runExpo(workspace, [
-      'export',
-      '--platform',
-      platform,
+    // The web is minified so that the browser tests' builds find its modules in Metro's cache.
+    const outputFlags = platform === 'web' ? [] : ['--no-bytecode', '--no-minify'];
+    await exportApp(workspace, platform, [
       '--source-maps',
-      '--no-bytecode',
       '--output-dir',
       directory,
+      ...outputFlags,
     ]);
     return await listBundledModules(directory);
   } finally {
@@ -40,13 +39,13 @@ async function exportBundles(workspace, platform: string) {
 const listStandIns = (modules: string[]) =>
   modules.filter((module) => DEV_OR_TEST_MODULE.test(module));
 
-test(
-  'the web, iOS and Android release bundles hold nothing from dev/ or test/',
+test.for(['web', 'ios', 'android'])(
+  'the %s release bundle holds nothing from dev/ or test/',
   { timeout: EXPORT_TIMEOUT_MS },
-  async () => {
-    const bundles = await exportBundles('apps/mobile', 'all');
+  async (platform) => {
+    const bundles = await exportBundles('apps/mobile', platform);
 
-    expect(bundles.map(listStandIns)).toEqual([[], [], []]);
+    expect(bundles.map(listStandIns)).toEqual([[]]);
   },
 );
 

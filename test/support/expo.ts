@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 
@@ -8,4 +9,17 @@ export function runExpo(workspace: 'dev' | 'apps/mobile', args: string[], env = 
     preferLocal: true,
     env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', NODE_ENV: 'production', ...env },
   });
+}
+
+export function exportApp(workspace, platform: string, flags: string[] = []) {
+  // On two cores, Metro's default is a single worker.
+  const maxWorkers = String(availableParallelism());
+  return runExpo(workspace, [
+    'export',
+    '--platform',
+    platform,
+    '--max-workers',
+    maxWorkers,
+    ...flags,
+  ]);
 }
