@@ -21,9 +21,23 @@ export async function openApp(page: Page, server: { url: string }, athlete: Athl
   await page.goto(`${server.url}/app${route}`);
 }
 
+/** Runs in the page. Chromium's offline emulation can let a request through during a navigation. */
+function installFetchGuard() {
+  const sendRequest = window.fetch;
+  window.fetch = (url, init) => {
+    const isBlocked =
+      sessionStorage.isAirplaneModeOn === 'true' &&
+      new URL(url instanceof Request ? url.url : url, location.href).protocol === 'http:';
+    return isBlocked ? Promise.reject(new TypeError('Failed to fetch')) : sendRequest(url, init);
+  };
+}
+
 /** Cuts the network. The app's own files still load, as they would from a phone's disk. */
 export async function setAirplaneMode(page: Page, isOn: boolean) {
+  await page.evaluate((value) => sessionStorage.setItem('isAirplaneModeOn', value), String(isOn));
   if (isOn) {
+    await page.evaluate(installFetchGuard);
+    await page.addInitScript(installFetchGuard);
     await page.route('**/app{,/**}', async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );

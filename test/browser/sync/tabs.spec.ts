@@ -2,7 +2,7 @@ import { expectAccessible } from '../../support/accessibility';
 import { getButton, openApp } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
 
-test('a second tab cannot open the queue until the first is closed', async ({
+test('a second tab cannot open the queue until the first has left the app', async ({
   page,
   context,
   server,
@@ -16,7 +16,7 @@ test('a second tab cannot open the queue until the first is closed', async ({
   await expect(secondTab.getByText(/Close any other Muster tab/)).toBeVisible();
   await expectAccessible(secondTab);
 
-  await page.close();
+  await page.goto('about:blank');
   await getButton(secondTab, 'Retry').click();
   await expect(secondTab.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
