@@ -104,21 +104,46 @@ test('cutting every database connection under load shows only as 503s', async ({
   expect(statuses.filter((status) => status !== 503)).toEqual([200]);
 });
 
+const ADD_JOB = `select graphile_worker.add_job('delete_expired_write_receipts')`;
+
+async function runQuery({ url }, query: string) {
+  return (await execa('psql', [url, '-Atc', query])).stdout;
+}
+
+async function expectNewJobToRun(database) {
+  const jobId = await runQuery(database, `select (add_job).id from (${ADD_JOB}) as added`);
+  const countJobs = () =>
+    runQuery(database, `select count(*) from graphile_worker.jobs where id = ${jobId}`);
+  await expect.poll(countJobs, POLL_OPTIONS).toBe('0');
+}
+
 test('jobs resume after every database connection is cut', async ({ cluster: { database } }) => {
-  const runQuery = async (query: string) =>
-    (await execa('psql', [database.url, '-Atc', query])).stdout;
   await cutConnections(database);
 
-  await runQuery(
-    `select graphile_worker.add_job('delete_expired_write_receipts', job_key => 'probe')`,
-  );
+  await expectNewJobToRun(database);
+});
 
+test("jobs resume after a job's result could not be written", async ({
+  cluster: { database, instances },
+}) => {
+  await instances[1].stop();
+  // A sequence counts the refusals, because it is not rolled back with them.
+  await runQuery(
+    database,
+    `create sequence refusals;
+    create function refuse() returns trigger language plpgsql as
+      $$ begin perform nextval('refusals'); raise 'refused'; end $$;
+    create trigger refuse before delete on graphile_worker._private_jobs execute function refuse();
+    ${ADD_JOB}`,
+  );
   await expect
-    .poll(
-      () => runQuery(`select count(*) from graphile_worker.jobs where key = 'probe'`),
-      POLL_OPTIONS,
-    )
-    .toBe('0');
+    .poll(() => runQuery(database, 'select is_called from refusals'), POLL_OPTIONS)
+    .toBe('t');
+
+  await runQuery(database, 'drop function refuse cascade');
+
+  await expectNewJobToRun(database);
+  expect(await instances[0].stop()).toBe(0);
 });
 
 test('SIGTERM under load drains and exits cleanly', async ({ cluster }) => {
@@ -161,8 +186,7 @@ test('after a restore from pg_dump, a phone stays signed in and returns the newe
     { syncState: 'synced' },
     { syncState: 'synced' },
   ]);
-  const query = `select count(*) from log_versions`;
-  expect((await execa('psql', [restoredDatabase.url, '-Atc', query])).stdout).toBe('2');
+  expect(await runQuery(restoredDatabase, 'select count(*) from log_versions')).toBe('2');
 });
 
 test('an unreachable database stops the server with one sentence', async () => {

@@ -4,7 +4,6 @@ import { startServer } from './server';
 
 const server = await startServer({
   environment: process.env,
-  onFatalError: exitOnError,
   webDirectory: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
 }).catch(exitOnError);
 

@@ -10,7 +10,6 @@ import type { AccountPorts } from './accounts/module';
 import { createApp } from './app';
 import { openDatabase } from './lib/database';
 import { parseEnvironment, type Environment } from './lib/environment';
-import { OperatorError } from './lib/errors';
 import { startJobRunner } from './lib/jobs';
 import { createLogger } from './lib/logger';
 import type { Dependencies } from './lib/module';
@@ -28,8 +27,6 @@ export interface ServerOptions extends AccountPorts {
   webDirectory?: string;
   /** Defaults to standard output. */
   logDestination?: DestinationStream;
-  /** Called when the job runner gives up, after a database outage of several minutes. */
-  onFatalError?: (error: Error) => void;
 }
 
 export interface RunningServer {
@@ -62,11 +59,6 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   for (const module of modules) await module.start?.();
   const jobHandlers = modules.flatMap((module) => module.jobs ?? []);
   const jobRunner = await startJobRunner(db, jobHandlers, logger);
-  jobRunner.events.once('pool:fatalError', () => {
-    options.onFatalError?.(
-      new OperatorError('The job runner lost PostgreSQL. Restart the server.'),
-    );
-  });
   const httpServer = serve({
     fetch: app.fetch,
     hostname: settings.HOST,

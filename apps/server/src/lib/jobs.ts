@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import type { Database, Executor } from '@muster/db/client';
 import { sql } from 'drizzle-orm';
 import {
@@ -10,6 +11,7 @@ import {
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 
+const RESTART_DELAY_MS = 1000;
 const JOB_CONCURRENCY = 4;
 
 export interface JobType<Payload> {
@@ -63,7 +65,7 @@ export function migrateJobQueue(db: Database, logger: Logger): Promise<void> {
   return runMigrations({ pgPool: db.$client, logger: createWorkerLogger(logger) });
 }
 
-export function startJobRunner(
+function createRunner(
   db: Database,
   handlers: readonly JobHandler[],
   logger: Logger,
@@ -82,4 +84,42 @@ export function startJobRunner(
       handlers.flatMap(({ name, schedule }) => (schedule ? { task: name, match: schedule } : [])),
     ),
   });
+}
+
+/** A runner shuts down when it cannot write a job's result, so a new one is started in its place. */
+export async function startJobRunner(
+  db: Database,
+  handlers: readonly JobHandler[],
+  logger: Logger,
+) {
+  let runner: Runner | null = null;
+  let pendingRestart = Promise.resolve();
+  let isStopped = false;
+
+  const logError = (err: unknown) => logger.error({ err }, 'Job runner failed');
+
+  async function startRunner() {
+    runner = await createRunner(db, handlers, logger);
+    runner.promise.catch(logError);
+    runner.events.once('pool:fatalError', () => {
+      pendingRestart = restartRunner();
+    });
+  }
+
+  async function restartRunner() {
+    runner = null;
+    while (!runner && !isStopped) {
+      await delay(RESTART_DELAY_MS);
+      await startRunner().catch(logError);
+    }
+  }
+
+  await startRunner();
+  return {
+    async stop() {
+      isStopped = true;
+      await pendingRestart;
+      await runner?.stop();
+    },
+  };
 }
