@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { recipeFileSchema, type Recipe } from '@muster/core/fuel/recipe';
+import type { Recipe } from '@muster/core/fuel/recipe';
+import { recipeFileSchema } from '@muster/core/fuel/recipe-file';
 import { recipes } from '@muster/db/schema/recipes';
 import { createIdRegistry, listContentFiles, openContentFile } from '../content/content-file';
 import type { ContentSection } from '../content/content-section';

@@ -1,6 +1,6 @@
 import { groupBy } from '@muster/core/lib/arrays';
 import { createTextSchema } from '@muster/core/lib/schemas';
-import { garminWebhookEndpoint } from '@muster/core/wearables/endpoints';
+import { garminWebhookEndpoint } from '@muster/core/wearables/webhook-endpoints';
 import { z } from 'zod';
 import { defineRoute, type Route } from '../../lib/route';
 import type { EnqueueNotifications, Notification } from '../connector';

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { whoopWebhookEndpoint } from '@muster/core/wearables/endpoints';
+import { whoopWebhookEndpoint } from '@muster/core/wearables/webhook-endpoints';
 import { ApiError } from '../../lib/errors';
 import { defineRoute, type Route } from '../../lib/route';
 import type { EnqueueNotifications } from '../connector';
