@@ -102,6 +102,17 @@ describe('listLogHighlights', () => {
       { title: '5 km run: 23:20', detail: '1:05 faster than your best benchmark.', isRecord: true },
     ]);
   });
+
+  test('does not compare a ruck with one that had another pack', () => {
+    const ruck = { name: '12-mile ruck', distanceM: 19_312 };
+    const benchmarks = [
+      { ...ruck, id: 'new', packKg: 16, valueSec: 10_500 },
+      { ...ruck, id: 'old', packKg: 25, valueSec: 11_400 },
+    ];
+    expect(listLogHighlights(log, { logs: [], benchmarks, units: 'metric' })).toMatchObject([
+      { detail: 'Your first benchmark for this test.', isRecord: false },
+    ]);
+  });
 });
 
 test('a quick ruck counts toward the endurance totals', () => {

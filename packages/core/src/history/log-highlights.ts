@@ -1,4 +1,4 @@
-import type { Benchmark } from '../training/benchmark';
+import { getSeriesKey, type Benchmark } from '../training/benchmark';
 import type { LogSummary } from '../training/log-record';
 import { formatClock, formatDistance, formatElevation } from '../units/format';
 import type { UnitSystem } from '../units/units';
@@ -32,12 +32,16 @@ function listTotalRecords(log: LogSummary, { logs, units }: TrainingRecords): Lo
   });
 }
 
-function describeBenchmark(benchmark: Benchmark, earlier: readonly Benchmark[]): LogHighlight {
+function describeBenchmark(benchmark: Benchmark, { benchmarks }: TrainingRecords): LogHighlight {
+  const seriesKey = getSeriesKey(benchmark);
+  const others = benchmarks.filter(
+    (other) => other.id !== benchmark.id && getSeriesKey(other) === seriesKey,
+  );
   const title = `${benchmark.name}: ${formatClock(benchmark.valueSec)}`;
-  if (earlier.length === 0) {
+  if (others.length === 0) {
     return { title, detail: 'Your first benchmark for this test.', isRecord: false };
   }
-  const bestSec = Math.min(...earlier.map(({ valueSec }) => valueSec));
+  const bestSec = Math.min(...others.map(({ valueSec }) => valueSec));
   const isRecord = benchmark.valueSec < bestSec;
   const detail = isRecord
     ? `${formatClock(bestSec - benchmark.valueSec)} faster than your best benchmark.`
@@ -48,11 +52,8 @@ function describeBenchmark(benchmark: Benchmark, earlier: readonly Benchmark[]):
 /** The benchmark that `log` produced, and the totals in which it beats every other log. */
 export function listLogHighlights(log: LogSummary, records: TrainingRecords): LogHighlight[] {
   const benchmark = records.benchmarks.find(({ id }) => id === log.id);
-  const earlier = records.benchmarks.filter(
-    ({ id, name }) => name === benchmark?.name && id !== log.id,
-  );
   return [
-    ...(benchmark ? [describeBenchmark(benchmark, earlier)] : []),
+    ...(benchmark ? [describeBenchmark(benchmark, records)] : []),
     ...listTotalRecords(log, records),
   ];
 }

@@ -50,6 +50,17 @@ test('results compare the first and last test within the enrollment', () => {
   ]);
 });
 
+test('results do not compare tests that had different packs', () => {
+  const benchmarks = [
+    { ...createRuckTest('2027-01-09', 3800), packKg: 20 },
+    { ...createRuckTest('2027-03-20', 3400), packKg: 10 },
+  ];
+  expect(compareTests(ruckProgram, benchmarks, RANGE)).toMatchObject([
+    { first: { packKg: 20 }, last: undefined },
+    { first: { packKg: 10 }, last: undefined },
+  ]);
+});
+
 test('results compare the max at the start with the max at the end', () => {
   const maxes = [
     createMax({ date: '2026-01-01', valueKg: 120 }),

@@ -2,7 +2,7 @@ import { listPercentageLiftIds, type Program } from '../catalogue/program';
 import { findTimedStep, type EnduranceStep } from '../catalogue/workout';
 import { groupBy, sortBy } from '../lib/arrays';
 import { filterByDateRange, type DateRange, type LocalDate } from '../lib/dates';
-import type { Benchmark } from './benchmark';
+import { getSeriesKey, type Benchmark } from './benchmark';
 import type { Enrollment } from './enrollment';
 import { sortMaxes, type Max } from './max';
 import { predictRunTime } from './pace';
@@ -82,14 +82,14 @@ function pickFirstAndLast<Value>([first, ...later]: Value[]): FirstAndLast<Value
   return first === undefined ? [] : [{ first, last: later.at(-1) }];
 }
 
-/** The first and last result of each of the program's tests within `range`. */
+/** The first and last result of each of the program's tests within `range`, by benchmark series. */
 export function compareTests(program: Program, benchmarks: readonly Benchmark[], range: DateRange) {
   const results = listTestResults(program, filterByDateRange(benchmarks, range));
-  const byName = groupBy(
+  const series = groupBy(
     results.map(({ benchmark }) => benchmark),
-    ({ name }) => name.toLowerCase(),
+    getSeriesKey,
   );
-  return [...byName.values()].flatMap(pickFirstAndLast);
+  return [...series.values()].flatMap(pickFirstAndLast);
 }
 
 /** For each lift of the program whose max changed within `range`, its value before and after. */
