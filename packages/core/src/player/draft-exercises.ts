@@ -19,7 +19,7 @@ const ADDED_ZONE = 2;
 
 type MovementChoice = Pick<Movement, 'id' | 'kind' | 'isMaxTracked'>;
 
-function isEnduranceKind(kind: MovementKind): boolean {
+function isEnduranceMovement(kind: MovementKind): boolean {
   return ENDURANCE_KINDS.includes(kind);
 }
 
@@ -53,7 +53,8 @@ export function skipExercise(draft: WorkoutDraft, exerciseId: number): WorkoutDr
 export function listReplacements(step: PrescribedStep, movements: readonly Movement[]): Movement[] {
   const candidates = movements.filter(
     ({ id, kind }) =>
-      id !== step.movementId && isEnduranceKind(kind) === isEnduranceKind(step.movementKind),
+      id !== step.movementId &&
+      isEnduranceMovement(kind) === isEnduranceMovement(step.movementKind),
   );
   return sortBy(candidates, ({ kind }) => (kind === step.movementKind ? 0 : 1));
 }
@@ -74,7 +75,9 @@ function prescribeReplacement(
   // `step.packKg` is already reduced.
   const packKg = movement.kind === 'ruck' || movement.kind === 'climb' ? step.packKg : undefined;
   const unresolved = { ...step, movementId, packKg, paceSecPerKm: undefined };
-  return prescribeStep(unresolved, { isReduced: false }, athlete);
+  // A reduced day has no pace target, and a step takes none without benchmarks.
+  const benchmarks = isReduced ? [] : athlete.benchmarks;
+  return prescribeStep(unresolved, { isReduced: false }, { ...athlete, benchmarks });
 }
 
 /** Gives the remaining sets to `movement`. Completed sets stay with the movement that was done. */
@@ -109,7 +112,7 @@ export function addExercise(
 ): WorkoutDraft {
   if (countAddableSets(draft) < ADDED_SET_COUNT) return draft;
 
-  const isGuided = isEnduranceKind(movement.kind);
+  const isGuided = isEnduranceMovement(movement.kind);
   const step: Step = isGuided
     ? { kind: 'steady', movementId: movement.id, zone: ADDED_ZONE }
     : { kind: 'sets', movementId: movement.id, sets: ADDED_SET_COUNT, reps: ADDED_REP_COUNT };

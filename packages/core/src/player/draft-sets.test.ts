@@ -1,3 +1,4 @@
+import { createBenchmark } from '@muster/test/programs';
 import {
   ATHLETE_CONTEXT,
   MOVEMENTS,
@@ -161,6 +162,13 @@ describe('swapExercise', () => {
   test('reduces the new load on a reduced day', () => {
     const draft = createTestDraft([createBlock([STEPS.squat])], { adjustment: 'reduced' });
     expect(listValues(swapFirstExercise(draft, 'front-squat'), 'loadKg')).toEqual([67.5, 67.5]);
+  });
+
+  test('sets no pace target on a reduced day', () => {
+    const draft = createTestDraft([createBlock([STEPS.ruck])], { adjustment: 'reduced' });
+    const run = MOVEMENTS.find(({ id }) => id === 'run');
+    const athlete = { ...ATHLETE_CONTEXT, benchmarks: [createBenchmark()] };
+    expect(swapExercise(draft, 0, run, athlete).exercises[0].step.paceSecPerKm).toBeUndefined();
   });
 
   test('does not hand the old load to a movement without a max', () => {
