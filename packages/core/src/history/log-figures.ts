@@ -1,14 +1,14 @@
 import { sumBy } from '../lib/math';
 import type { LoggedSet } from '../training/log';
 import type { LogSummary } from '../training/log-record';
-import { formatDistance, formatElevation, formatNumber } from '../units/format';
+import {
+  formatDistance,
+  formatElevation,
+  formatNumber,
+  formatWholeQuantity,
+} from '../units/format';
 import { splitQuantity, type Quantity } from '../units/quantity';
 import { WEIGHT_UNITS, type UnitSystem } from '../units/units';
-
-function formatVolume(volumeKg: number, units: UnitSystem): string {
-  const { factor, symbol } = WEIGHT_UNITS[units];
-  return `${formatNumber(volumeKg / factor)} ${symbol}`;
-}
 
 /** Load, time and RPE, then each total that is above zero. */
 export function listLogFigures(
@@ -19,7 +19,7 @@ export function listLogFigures(
   const volumeKg = sumBy(sets, ({ loadKg, reps }) => (loadKg ?? 0) * (reps ?? 0));
   const totals = [
     { label: 'Sets', amount: log.setCount, text: String(log.setCount) },
-    { label: 'Lifted', amount: volumeKg, text: formatVolume(volumeKg, units) },
+    { label: 'Lifted', amount: volumeKg, text: formatWholeQuantity(volumeKg, WEIGHT_UNITS[units]) },
     { label: 'Distance', amount: log.distanceM, text: formatDistance(log.distanceM, units) },
     { label: 'Climb', amount: log.gainM, text: formatElevation(log.gainM, units) },
   ];

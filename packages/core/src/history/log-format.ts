@@ -8,11 +8,12 @@ import {
   formatDistance,
   formatDuration,
   formatElevation,
+  formatInUnit,
   formatNumber,
   formatPace,
   formatWeight,
 } from '../units/format';
-import { WEIGHT_UNITS, convertToDisplay, type UnitSystem } from '../units/units';
+import { WEIGHT_UNITS, type UnitSystem } from '../units/units';
 
 export const LOG_KIND_LABELS: Record<LogKind, string> = {
   strength: 'Strength',
@@ -62,14 +63,8 @@ function formatSetAmount({ reps, distanceM, durationSec, loadKg }: SetValues, un
   return durationSec ? formatDuration(durationSec) : undefined;
 }
 
-/** Keeps a plate's quarter, as in 101.25, and rounds a converted value such as 225.97 to 226. */
-function formatLoad(loadKg: number, units: UnitSystem): string {
-  const load = convertToDisplay(loadKg, WEIGHT_UNITS[units]);
-  return formatNumber(load, Number.isInteger(load * 4) ? 2 : 1);
-}
-
 function formatLoadAndAmount(set: SetValues, units: UnitSystem, loadSuffix: string): string {
-  const load = set.loadKg && formatLoad(set.loadKg, units) + loadSuffix;
+  const load = set.loadKg && formatInUnit(set.loadKg, WEIGHT_UNITS[units]) + loadSuffix;
   return [load, formatSetAmount(set, units)].filter(Boolean).join(' × ');
 }
 

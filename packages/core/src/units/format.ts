@@ -11,23 +11,34 @@ export function formatNumber(value: number, decimalPlaces = 0): string {
   );
 }
 
-function formatQuantity(storedValue: number, unit: Unit, decimalPlaces: number): string {
-  return `${formatNumber(storedValue / unit.factor, decimalPlaces)} ${unit.symbol}`;
+/** One decimal, except that an exact quarter such as 101.25 kg or 0.25 mi keeps both. */
+export function formatInUnit(storedValue: number, unit: Unit): string {
+  const value = storedValue / unit.factor;
+  const isQuarter = Number.isInteger(roundHalfUp(value * 4, 3));
+  return formatNumber(value, isQuarter ? 2 : 1);
+}
+
+function formatQuantity(storedValue: number, unit: Unit): string {
+  return `${formatInUnit(storedValue, unit)} ${unit.symbol}`;
+}
+
+export function formatWholeQuantity(storedValue: number, unit: Unit): string {
+  return `${formatNumber(storedValue / unit.factor)} ${unit.symbol}`;
 }
 
 export function formatWeight(weightKg: number, units: UnitSystem): string {
-  return formatQuantity(weightKg, WEIGHT_UNITS[units], 1);
+  return formatQuantity(weightKg, WEIGHT_UNITS[units]);
 }
 
 export function formatDistance(distanceM: number, units: UnitSystem): string {
   if (distanceM > 0 && distanceM <= MAX_TRACK_DISTANCE_M && Number.isInteger(distanceM)) {
     return `${distanceM} m`;
   }
-  return formatQuantity(distanceM, DISTANCE_UNITS[units], 1);
+  return formatQuantity(distanceM, DISTANCE_UNITS[units]);
 }
 
 export function formatElevation(gainM: number, units: UnitSystem): string {
-  return formatQuantity(gainM, ELEVATION_UNITS[units], 0);
+  return formatWholeQuantity(gainM, ELEVATION_UNITS[units]);
 }
 
 function padTwoDigits(value: number): string {

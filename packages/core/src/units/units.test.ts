@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatClock, formatDistance, formatDuration, formatNumber, formatPace } from './format';
+import {
+  formatClock,
+  formatDistance,
+  formatDuration,
+  formatNumber,
+  formatPace,
+  formatWeight,
+} from './format';
 import { parseDecimal } from './parse';
 import {
   DISTANCE_UNITS,
@@ -44,6 +51,9 @@ test.for([
   [formatDuration(7800), '2 h 10 min'],
   [formatDistance(400, 'imperial'), '400 m'],
   [formatDistance(19_312.128, 'imperial'), '12 mi'],
+  [formatDistance(402.336, 'imperial'), '0.25 mi'],
+  [formatWeight(101.25, 'metric'), '101.25 kg'],
+  [formatWeight(102.5, 'imperial'), '226 lb'],
   [formatPace(559.23, 'imperial'), '15:00 /mi'],
 ])('formats %s', ([actual, expected]) => {
   expect(actual).toBe(expected);
