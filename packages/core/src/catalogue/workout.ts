@@ -103,9 +103,18 @@ export const plannedWorkoutSchema = workoutSchema.extend({
 });
 export type PlannedWorkout = z.infer<typeof plannedWorkoutSchema>;
 
+/** `Step` for a workout, and `PrescribedStep` for a prescription. */
+type StepOf<AnyWorkout extends Workout> = AnyWorkout['blocks'][number]['steps'][number];
+
+export function listMainSteps<AnyWorkout extends Workout>({
+  blocks,
+}: AnyWorkout): StepOf<AnyWorkout>[] {
+  return blocks.filter(({ role }) => role === 'main').flatMap(({ steps }) => steps);
+}
+
 /** The step that a test or a goal event times: the first steady step of a main block. */
-export function findTimedStep({ blocks }: Workout): EnduranceStep | undefined {
-  return blocks
-    .flatMap(({ role, steps }) => (role === 'main' ? steps : []))
-    .find((step) => step.kind === 'steady');
+export function findTimedStep<AnyWorkout extends Workout>(workout: AnyWorkout) {
+  return listMainSteps(workout).find(
+    (step): step is Extract<StepOf<AnyWorkout>, { kind: 'steady' }> => step.kind === 'steady',
+  );
 }

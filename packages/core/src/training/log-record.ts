@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { sumBy } from '../lib/math';
 import { uuidSchema } from '../lib/schemas';
+import { calculateEnduranceSec } from './endurance-time';
 import {
   calculateSessionLoad,
   isAdjustmentOverridden,
@@ -47,15 +48,6 @@ export const logRecordSchema = logSummarySchema.extend({
 });
 export type LogRecord = z.infer<typeof logRecordSchema>;
 export type DetailedLogRecord = LogSummary & { versions: LogVersion[] };
-
-/** An endurance-only session with an untimed main set counts with the session's duration. */
-function calculateEnduranceSec({ sets, durationMin }: LogVersion): number {
-  const mainSets = sets.filter((set) => !set.isPreparatory);
-  const isUntimedOuting =
-    mainSets.every((set) => set.isEndurance) && mainSets.some((set) => !set.durationSec);
-  if (isUntimedOuting) return durationMin * 60;
-  return sumBy(sets, (set) => (set.isEndurance ? (set.durationSec ?? 0) : 0));
-}
 
 /**
  * Returns null when every live version is a deletion. An edit therefore survives a concurrent

@@ -1,4 +1,3 @@
-import type { MovementKind } from '../catalogue/movement';
 import type { Program } from '../catalogue/program';
 import { sumBy } from '../lib/math';
 import {
@@ -20,7 +19,10 @@ const WALKING_PACE_SEC_PER_KM = 720;
 const SECONDS_PER_METRE_CLIMBED = 6;
 /** 450 m an hour, for a climb whose distance is not given and so adds no time of its own. */
 const SECONDS_PER_METRE_OF_ASCENT = 8;
-const DEFAULT_PACES_SEC_PER_KM: Partial<Record<MovementKind, number>> = { run: 375, ruck: 630 };
+const DEFAULT_PACES_SEC_PER_KM = new Map([
+  ['run', 375],
+  ['ruck', 630],
+]);
 
 export interface WorkoutTotals {
   workingSetCount: number;
@@ -34,16 +36,33 @@ export function getSetCount(step: PrescribedStep): number {
   return step.kind === 'steady' ? 1 : step.sets;
 }
 
+interface Travel {
+  movementKind: string;
+  distanceM?: number | null;
+  gainM?: number | null;
+  paceSecPerKm?: number;
+}
+
+/** Estimates the seconds that a distance and a gain take. */
+export function estimateTravelDuration({
+  movementKind,
+  distanceM,
+  gainM,
+  paceSecPerKm,
+}: Travel): number {
+  if (!distanceM) return (gainM ?? 0) * SECONDS_PER_METRE_OF_ASCENT;
+  const pace =
+    paceSecPerKm ?? DEFAULT_PACES_SEC_PER_KM.get(movementKind) ?? WALKING_PACE_SEC_PER_KM;
+  return (distanceM / 1000) * pace + (gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
+}
+
 /** Estimates the working time of one set or repeat, without its rest. */
 export function estimateSetDuration(step: PrescribedStep): number {
   if (step.durationSec !== undefined) return step.durationSec;
   if (step.kind === 'sets') {
     return step.reps === undefined ? DEFAULT_SET_DURATION_SEC : step.reps * SECONDS_PER_REP;
   }
-  if (step.distanceM === undefined) return (step.gainM ?? 0) * SECONDS_PER_METRE_OF_ASCENT;
-  const pace =
-    step.paceSecPerKm ?? DEFAULT_PACES_SEC_PER_KM[step.movementKind] ?? WALKING_PACE_SEC_PER_KM;
-  return (step.distanceM / 1000) * pace + (step.gainM ?? 0) * SECONDS_PER_METRE_CLIMBED;
+  return estimateTravelDuration(step);
 }
 
 export function estimateStepDuration(step: PrescribedStep): number {

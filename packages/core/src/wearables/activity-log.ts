@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listMainSteps } from '../catalogue/workout';
 import { sortBy } from '../lib/arrays';
 import { roundHalfUp } from '../lib/math';
 import {
@@ -66,10 +67,6 @@ export function buildActivityLog(activity: Activity, effort: Effort): LogContent
     adjustment: 'none',
     sets: isEnduranceKind(kind) ? [buildEnduranceSet(activity, effort, movement)] : [],
   };
-}
-
-function listMainSteps({ blocks }: Prescription) {
-  return blocks.filter(({ role }) => role === 'main').flatMap(({ steps }) => steps);
 }
 
 /** The step that an activity's figures fill in: the longest run, ruck or climb of the main blocks. */
