@@ -1,3 +1,4 @@
+import { capitalizeFirstLetter } from '../lib/text';
 import type { LoggedSet, SetField } from '../training/log';
 
 export interface SetGroup {
@@ -9,8 +10,7 @@ export interface SetGroup {
 
 /** A log written through the API may lack `movementName`. "back-squat" then reads "Back squat". */
 export function getMovementName({ movementName, movementId }: LoggedSet): string {
-  const words = movementId.replaceAll('-', ' ');
-  return movementName || words.charAt(0).toUpperCase() + words.slice(1);
+  return movementName || capitalizeFirstLetter(movementId.replaceAll('-', ' '));
 }
 
 /** Groups consecutive sets of one movement. A warm-up is kept apart from the working sets. */

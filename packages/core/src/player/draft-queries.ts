@@ -32,6 +32,10 @@ export function isExerciseReduced(draft: WorkoutDraft, exercise: Exercise): bool
   );
 }
 
+export function hasPack({ step }: Exercise): boolean {
+  return step.kind !== 'sets' && step.packKg !== undefined;
+}
+
 export function isSetCompleted(set: DraftSet): boolean {
   return set.completedAtMs !== null;
 }

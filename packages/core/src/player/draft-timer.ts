@@ -3,7 +3,7 @@ import type { Exercise, Timer, WorkoutDraft } from '../training/draft';
 import { MAX_ROUND_COUNT } from '../training/log';
 import { startClock, type Clock, type Period } from './clock';
 import { LEAD_IN_PERIOD, buildSettingsPeriods, type ClockSettings } from './clock-settings';
-import { findExercise, getBlock, getExerciseBlock, hasPendingSets } from './draft-queries';
+import { findExercise, getBlock, getExerciseBlock, hasPack, hasPendingSets } from './draft-queries';
 import { buildBlockPeriods, buildIntervalPeriods } from './exercise-periods';
 import { stopTimer } from './stop-timer';
 
@@ -46,10 +46,6 @@ export function startBlockTimer(draft: WorkoutDraft, blockIndex: number, nowMs: 
     (stopped) => buildBlockPeriods(stopped, blockIndex, clock),
     nowMs,
   );
-}
-
-function hasPack({ step }: Exercise): boolean {
-  return step.kind !== 'sets' && step.packKg !== undefined;
 }
 
 /**

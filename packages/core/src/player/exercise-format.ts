@@ -13,6 +13,7 @@ import {
   countCompletedSets,
   countPendingSets,
   getExerciseBlock,
+  hasPack,
   isSetCompleted,
   listWorkingExercises,
 } from './draft-queries';
@@ -76,8 +77,7 @@ export function formatExerciseSummary(exercise: Exercise, units: UnitSystem): st
     );
   }
   if (isSkipped) return 'Skipped';
-  const hasPack = step.kind !== 'sets' && step.packKg !== undefined;
-  return `${formatStep(step, units)}${hasPack ? ' pack' : ''}`;
+  return `${formatStep(step, units)}${hasPack(exercise) ? ' pack' : ''}`;
 }
 
 function formatLoadOrigin(step: PrescribedStep, isReduced: boolean, units: UnitSystem) {

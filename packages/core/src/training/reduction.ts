@@ -1,10 +1,10 @@
 import type { Block, Step } from '../catalogue/workout';
 import { sortBy } from '../lib/arrays';
 import { roundHalfUp, sumBy } from '../lib/math';
+import { MAX_EASY_ZONE } from './zones';
 
 export const REDUCED_VOLUME_FACTOR = 0.8;
 export const REDUCED_LOAD_FACTOR = 0.9;
-const MAX_EASY_ZONE = 2;
 
 type RepeatedStep = Extract<Step, { sets: number }>;
 type FixedTimeBlock = Block & { clock: { type: 'emom' | 'amrap'; durationSec: number } };

@@ -1,3 +1,5 @@
+export const MAX_EASY_ZONE = 2;
+
 /** What each zone feels like, so that it can be followed without a heart rate monitor. */
 const TALK_TESTS = [
   'effortless talk',

@@ -1,13 +1,16 @@
 import { groupBy } from '../../lib/arrays';
 import { DAYS_PER_WEEK } from '../../lib/dates';
 import { sumBy } from '../../lib/math';
-import type { AthleteContext, PrescribedStep, Prescription } from '../../training/prescription';
-import { prescribeWorkout } from '../../training/prescription';
+import {
+  prescribeWorkout,
+  type AthleteContext,
+  type PrescribedStep,
+  type Prescription,
+} from '../../training/prescription';
 import { calculateWorkoutTotals, estimateSetDuration, getSetCount } from '../../training/totals';
+import { MAX_EASY_ZONE } from '../../training/zones';
 import type { Program } from '../program';
 import type { Phase, PlannedWorkout, Workout } from '../workout';
-
-const MAX_EASY_ZONE = 2;
 
 /** The figures of one workout as written, for an athlete with no maxes or benchmarks. */
 export interface WorkoutMeasures {
