@@ -89,7 +89,7 @@ function assignDates(
   });
 }
 
-function isDroppable(workout: PlannedWorkout): boolean {
+export function isDroppable(workout: PlannedWorkout): boolean {
   return !workout.isKey && !workout.isTest && workout.phase !== 'taper';
 }
 
