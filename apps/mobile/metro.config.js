@@ -14,4 +14,11 @@ config.resolver.blockList = [
   /node_modules[\\/]react-native-reanimated[\\/]/,
 ];
 
+// Metro resolves a re-export as a `require`, which bundles these twice: as ESM and as CommonJS.
+const DUAL_FORMAT_PACKAGES = ['@reduxjs/toolkit', 'immer'];
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport || DUAL_FORMAT_PACKAGES.includes(moduleName);
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+};
+
 module.exports = config;

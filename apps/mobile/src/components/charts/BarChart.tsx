@@ -1,10 +1,10 @@
 import { groupBy } from '@muster/core/lib/arrays';
-import { scaleLinear } from 'd3-scale';
 import { useState, type ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { colors, type ColorName } from '../theme';
 import { ChartFrame } from './ChartFrame';
-import { PLOT_PADDING, TICK_COUNT, buildBarPath } from './geometry';
+import { PLOT_PADDING, buildBarPath } from './geometry';
+import { createScale, listTickValues } from './scale';
 
 const DEFAULT_HEIGHT = 88;
 const BAR_WIDTH_FRACTION = 0.76;
@@ -45,8 +45,9 @@ export function BarChart<Item extends Bar>(props: BarChartProps<Item>) {
   const selected = bars.find((bar) => bar.label === selectedLabel);
 
   const largestValue = Math.max(0, ...bars.flatMap((bar) => [bar.value ?? 0, bar.target ?? 0]));
-  const scaleY = scaleLinear([0, props.maxValue ?? (largestValue || 1)], [height, PLOT_PADDING]);
-  const tickValues = props.tickValues ?? scaleY.ticks(TICK_COUNT).filter((value) => value > 0);
+  const domain = [0, props.maxValue ?? (largestValue || 1)] as const;
+  const scaleY = createScale(domain, [height, PLOT_PADDING]);
+  const tickValues = props.tickValues ?? listTickValues(domain).filter((value) => value > 0);
 
   const findBarAt = (fraction: number) =>
     bars[Math.min(Math.floor(fraction * bars.length), bars.length - 1)];

@@ -1,12 +1,14 @@
 import { clamp } from '@muster/core/lib/math';
 import { useState, type ReactNode } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Dimensions, View, type LayoutChangeEvent } from 'react-native';
 import Svg from 'react-native-svg';
+import { sizes, spacing } from '../theme';
 import { ChartCaption, type Readout } from './ChartCaption';
+import { TouchArea } from './TouchArea';
 import { ValueAxis, calculateAxisWidth, type Tick } from './ValueAxis';
 
-const PAN_ACTIVATION_DISTANCE = 8;
+/** The screen's gutter, and a card's border and padding. */
+const CARD_INSET = spacing.lg + 1 + spacing.lg;
 
 interface ChartFrameProps {
   height: number;
@@ -25,21 +27,17 @@ interface ChartFrameProps {
   renderPlot: (plotWidth: number) => ReactNode;
 }
 
+/** The width inside a card. Starting from it draws a chart once, and not again after its layout. */
+function estimateWidth(): number {
+  return Math.min(Dimensions.get('window').width, sizes.maxContentWidth) - 2 * CARD_INSET;
+}
+
 /** Measures the width, tracks touches and draws both axes. */
 export function ChartFrame({ height, ticks, onTouch, onTap, ...props }: ChartFrameProps) {
-  const [width, setWidth] = useState(0);
+  const [width, setWidth] = useState(estimateWidth);
   const axisWidth = calculateAxisWidth(ticks);
   const plotWidth = width - axisWidth;
   const getFraction = (x: number) => clamp((x - axisWidth) / plotWidth, 0, 1);
-
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(PAN_ACTIVATION_DISTANCE)
-    .onStart(({ x }) => (onTap ?? onTouch)(getFraction(x)));
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-    .onUpdate(({ x }) => onTouch(getFraction(x)));
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A covered screen reports a width of 0. Keeping the last width avoids a redraw on return.
@@ -47,9 +45,11 @@ export function ChartFrame({ height, ticks, onTouch, onTap, ...props }: ChartFra
   }
 
   return (
-    // Rooted here and not at the app's root, so that launch does not load the gesture library.
-    <GestureHandlerRootView style={{ minHeight: height }}>
-      <GestureDetector gesture={Gesture.Race(pan, tap)} touchAction="pan-y">
+    <View>
+      <TouchArea
+        onTap={(x) => (onTap ?? onTouch)(getFraction(x))}
+        onDrag={(x) => onTouch(getFraction(x))}
+      >
         <View
           accessible
           role="img"
@@ -57,14 +57,12 @@ export function ChartFrame({ height, ticks, onTouch, onTap, ...props }: ChartFra
           style={{ height }}
           onLayout={handleLayout}
         >
-          {plotWidth > 0 ? (
-            <Svg width={width} height={height} viewBox={`${-axisWidth} 0 ${width} ${height}`}>
-              <ValueAxis ticks={ticks} plotWidth={plotWidth} />
-              {props.renderPlot(plotWidth)}
-            </Svg>
-          ) : null}
+          <Svg width={width} height={height} viewBox={`${-axisWidth} 0 ${width} ${height}`}>
+            <ValueAxis ticks={ticks} plotWidth={plotWidth} />
+            {props.renderPlot(plotWidth)}
+          </Svg>
         </View>
-      </GestureDetector>
+      </TouchArea>
       <ChartCaption
         startLabel={props.startLabel}
         endLabel={props.endLabel}
@@ -72,6 +70,6 @@ export function ChartFrame({ height, ticks, onTouch, onTap, ...props }: ChartFra
         readout={props.readout}
         axisWidth={axisWidth}
       />
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -1,13 +1,13 @@
 import { sortBy } from '@muster/core/lib/arrays';
 import { countDaysBetween, formatDate } from '@muster/core/lib/dates';
 import { formatNumber } from '@muster/core/units/format';
-import { scaleLinear } from 'd3-scale';
 import { useState } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { colors, type ColorName } from '../theme';
 import { ChartFrame } from './ChartFrame';
-import { PLOT_PADDING, TICK_COUNT } from './geometry';
+import { PLOT_PADDING } from './geometry';
 import { LinePlot, type LinePoint, type ValueRange } from './LinePlot';
+import { createScale, listTickValues, type Interval } from './scale';
 
 const DEFAULT_HEIGHT = 110;
 const MARKER_RADIUS = 6;
@@ -30,15 +30,11 @@ interface LineChartProps {
   height?: number;
 }
 
-function createScaleY({ points, shadedRange, isInverted }: LineChartProps, height: number) {
+function calculateDomain({ points, shadedRange }: LineChartProps): Interval {
   const values = points
     .flatMap(({ value, sample, range }) => [value, sample, ...(range ?? shadedRange ?? [])])
     .filter((value) => typeof value === 'number');
-  const [top, bottom] = [PLOT_PADDING, height - PLOT_PADDING];
-  return scaleLinear(
-    [Math.min(...values), Math.max(...values)],
-    isInverted ? [top, bottom] : [bottom, top],
-  );
+  return [Math.min(...values), Math.max(...values)];
 }
 
 export function LineChart(props: LineChartProps) {
@@ -48,8 +44,10 @@ export function LineChart(props: LineChartProps) {
   const last = points.at(-1);
   if (!first || !last) return null;
 
-  const scaleY = createScaleY(props, height);
-  const scaleTime = scaleLinear([Date.parse(first.date), Date.parse(last.date)], [0, 1]);
+  const domain = calculateDomain(props);
+  const [top, bottom] = [PLOT_PADDING, height - PLOT_PADDING];
+  const scaleY = createScale(domain, props.isInverted ? [top, bottom] : [bottom, top]);
+  const scaleTime = createScale([Date.parse(first.date), Date.parse(last.date)], [0, 1]);
   const getFraction = (point: LinePoint) => scaleTime(Date.parse(point.date));
   const isLongRange = countDaysBetween(first.date, last.date) >= LONG_RANGE_DAYS;
   const formatLabel = ({ date }: LinePoint) =>
@@ -92,7 +90,7 @@ export function LineChart(props: LineChartProps) {
     <ChartFrame
       height={height}
       summary={props.summary}
-      ticks={scaleY.ticks(TICK_COUNT).map((value) => ({
+      ticks={listTickValues(domain).map((value) => ({
         label: formatTick ? formatTick(value) : formatNumber(value, 2),
         y: scaleY(value),
       }))}

@@ -1,8 +1,7 @@
 import type { LocalDate } from '@muster/core/lib/dates';
-import { area, line } from 'd3-shape';
 import { Path } from 'react-native-svg';
 import { colors, tones } from '../theme';
-import { buildDotPath } from './geometry';
+import { buildBandPath, buildDotPath, buildLinePath } from './geometry';
 
 /** A series with at most this many points has a dot on each. */
 const MAX_SPARSE_POINT_COUNT = 24;
@@ -30,15 +29,17 @@ interface LinePlotProps {
 }
 
 export function LinePlot({ points, defaultRange, scaleX, scaleY }: LinePlotProps) {
-  const getRange = (point: LinePoint) => point.range ?? defaultRange;
-  const rangePath = area<LinePoint>(
-    scaleX,
-    (point) => scaleY(getRange(point)?.[0] ?? 0),
-    (point) => scaleY(getRange(point)?.[1] ?? 0),
-  ).defined((point) => getRange(point) !== undefined)(points);
-  const linePath = line<LinePoint>(scaleX, (point) => scaleY(point.value ?? 0)).defined(
-    (point) => point.value !== null,
-  )(points);
+  const rangePath = buildBandPath(
+    points.map((point) => {
+      const range = point.range ?? defaultRange;
+      return range ? { x: scaleX(point), top: scaleY(range[1]), bottom: scaleY(range[0]) } : null;
+    }),
+  );
+  const linePath = buildLinePath(
+    points.map((point) =>
+      point.value === null ? null : { x: scaleX(point), y: scaleY(point.value) },
+    ),
+  );
 
   const buildDot = (point: LinePoint, value: number | null, radius: number) =>
     value === null ? '' : buildDotPath(scaleX(point), scaleY(value), radius);

@@ -1,6 +1,5 @@
 /** Leaves room for a dot or an axis label at the edge of the plot. */
 export const PLOT_PADDING = 8;
-export const TICK_COUNT = 3;
 
 const MAX_BAR_RADIUS = 4;
 
@@ -22,4 +21,44 @@ export function buildBarPath({ left, width, top, bottom }: BarBounds): string {
 export function buildDotPath(x: number, y: number, radius: number): string {
   const halfCircle = `a${radius},${radius} 0 1 0`;
   return `M${x - radius},${y}${halfCircle} ${2 * radius},0${halfCircle} ${-2 * radius},0Z`;
+}
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface VerticalSpan {
+  x: number;
+  top: number;
+  bottom: number;
+}
+
+function splitAtGaps<Item>(items: readonly (Item | null)[]): Item[][] {
+  const runs: Item[][] = [[]];
+  for (const item of items) {
+    if (item === null) runs.push([]);
+    else runs.at(-1)?.push(item);
+  }
+  return runs.filter((run) => run.length > 0);
+}
+
+function buildPolylinePath(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => `${x},${y}`).join('L')}`;
+}
+
+/** SVG path data for a line. Null leaves a gap. */
+export function buildLinePath(points: readonly (Point | null)[]): string {
+  return splitAtGaps(points).map(buildPolylinePath).join('');
+}
+
+/** SVG path data for the area between the tops and the bottoms of `spans`. Null leaves a gap. */
+export function buildBandPath(spans: readonly (VerticalSpan | null)[]): string {
+  return splitAtGaps(spans)
+    .map((run) => {
+      const topEdge = run.map(({ x, top }) => ({ x, y: top }));
+      const bottomEdge = run.map(({ x, bottom }) => ({ x, y: bottom })).reverse();
+      return `${buildPolylinePath([...topEdge, ...bottomEdge])}Z`;
+    })
+    .join('');
 }
