@@ -8,5 +8,8 @@ import { useAppSelector } from '../store/hooks';
 export function useDateParam(): [date: LocalDate, setDate: (date: LocalDate) => void] {
   const today = useAppSelector(selectToday);
   const requestedDate = localDateSchema.safeParse(useLocalSearchParams().date).data ?? today;
-  return [requestedDate < today ? requestedDate : today, (date) => router.setParams({ date })];
+  // Today is stored as no parameter, so that the screen moves on to the new day at midnight.
+  const setDate = (date: LocalDate) =>
+    router.setParams({ date: date === today ? undefined : date });
+  return [requestedDate < today ? requestedDate : today, setDate];
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes } from '../theme';
+import { colors, radii, sizes, spacing } from '../theme';
 import { Column } from './Column';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -28,8 +28,9 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const titleText = <Text variant="bodyStrong">{title}</Text>;
   const content = (
-    <Row gap="md" style={styles.row}>
+    <>
       {icon ? (
         <View style={styles.iconTile}>
           <Icon name={icon} size={22} />
@@ -38,10 +39,14 @@ export function ListRow({
         leading
       )}
       <Column fill>
-        <Row wrap style={styles.titleRow}>
-          <Text variant="bodyStrong">{title}</Text>
-          {badge}
-        </Row>
+        {badge ? (
+          <Row wrap style={styles.titleRow}>
+            {titleText}
+            {badge}
+          </Row>
+        ) : (
+          titleText
+        )}
         {subtitle ? (
           <Text variant="small" color="muted">
             {subtitle}
@@ -49,13 +54,25 @@ export function ListRow({
         ) : null}
       </Column>
       {trailing ?? (onPress ? <Icon name="chevron-forward" color="muted" /> : null)}
-    </Row>
+    </>
   );
-  return onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content;
+
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   titleRow: { rowGap: 0 },
   iconTile: {
     width: sizes.touchTarget,

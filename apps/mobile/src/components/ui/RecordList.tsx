@@ -1,13 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { Card } from './Card';
 import { Icon } from './Icon';
+import { List } from './List';
 import { ListRow } from './ListRow';
-import { screenContentStyle } from './Screen';
 
 const FIRST_SCREEN_RECORD_COUNT = 5;
-/** In viewport heights. */
-const WINDOW_SIZE = 3;
 
 interface RecordListProps<Item> {
   header: ReactElement;
@@ -20,12 +17,9 @@ interface RecordListProps<Item> {
 export function RecordList<Item extends { id: string }>(props: RecordListProps<Item>) {
   const { header, records, describeRecord, onEdit } = props;
   return (
-    <FlatList
+    <List
       data={records}
       initialNumToRender={FIRST_SCREEN_RECORD_COUNT}
-      windowSize={WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenContentStyle}
       ListHeaderComponent={header}
       renderItem={({ item }) => (
         <Card onPress={() => onEdit(item)}>

@@ -6,9 +6,9 @@ import type { LogContent } from '@muster/core/training/log';
 import { findLogOuting } from '@muster/core/wearables/outings';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSave } from '../../hooks/use-save';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { selectActivities } from '../activities/selectors';
 import { saveLogWithBenchmark } from './log-actions';
@@ -16,15 +16,12 @@ import type { LoadedLog } from './LogGate';
 
 /** Offers the figures of a watch recording that was made during the log. */
 export function ActivityFillOffer({ log, content }: LoadedLog) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave();
   const units = useAppSelector(selectUnits);
   const activities = useAppSelector(selectActivities).filter(({ kind }) => kind !== 'strength');
-  const save = useAsyncAction(async (filledContent: LogContent) => {
-    const isSaved = await dispatch(
-      saveLogWithBenchmark(log.id, filledContent, [content.versionId]),
-    );
-    if (isSaved) showToast('Workout saved');
-  });
+  const save = useAsyncAction((filledContent: LogContent) =>
+    saveWrite(saveLogWithBenchmark(log.id, filledContent, [content.versionId]), 'Workout saved'),
+  );
 
   const outing = findLogOuting(log, activities);
   const fill = outing && fillLogFromActivity(content, outing);

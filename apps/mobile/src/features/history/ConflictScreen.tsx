@@ -12,9 +12,9 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Row } from '../../components/ui/Row';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSave } from '../../hooks/use-save';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnits, type LocalLog } from '../../sync/selectors';
 import { saveLogWithBenchmark } from './log-actions';
 import { LogGate } from './LogGate';
@@ -40,7 +40,7 @@ function DifferenceRow({ row: { label, values } }: { row: ComparisonRow }) {
 
 /** Of more than two rival versions, the two newest are settled first. */
 function VersionComparison({ log, versions }: { log: LocalLog; versions: LogVersion[] }) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave();
   const units = useAppSelector(selectUnits);
   const rows = compareVersions(versions, units);
   const differences = rows.filter((row) => row.isDifferent);
@@ -48,7 +48,7 @@ function VersionComparison({ log, versions }: { log: LocalLog; versions: LogVers
   const keep = useAsyncAction(async (version: LogVersion) => {
     if (log.versionIds.length === versions.length) goBack();
     const replaces = versions.map(({ versionId }) => versionId);
-    if (await dispatch(saveLogWithBenchmark(log.id, version, replaces))) showToast('Version kept');
+    await saveWrite(saveLogWithBenchmark(log.id, version, replaces), 'Version kept');
   });
 
   return (

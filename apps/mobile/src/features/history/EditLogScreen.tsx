@@ -11,12 +11,12 @@ import { Notice } from '../../components/ui/Notice';
 import { NumberField } from '../../components/ui/NumberField';
 import { Screen } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useField } from '../../hooks/use-field';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
+import { useSave } from '../../hooks/use-save';
 import { selectToday } from '../../store/app-slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { saveLogWithBenchmark } from './log-actions';
 import { LogGate, type LoadedLog } from './LogGate';
 import { NotesField } from './NotesField';
@@ -25,7 +25,6 @@ import { SetsEditor } from './sets/SetsEditor';
 import { useDurationCheck } from './use-duration-check';
 
 function EditLogForm({ log, content }: LoadedLog) {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   // The save replaces only this version, so that one that arrives meanwhile is kept as a conflict.
   const [original] = useState(content);
@@ -37,6 +36,7 @@ function EditLogForm({ log, content }: LoadedLog) {
   });
   const { isDirty, errors } = useFormState({ control });
   const { leaveScreen, leaveDialog } = useLeaveGuard(isDirty);
+  const saveWrite = useSave(leaveScreen);
   const title = useField(control, 'title');
   const date = useField(control, 'date');
   const duration = useField(control, 'durationMin');
@@ -48,9 +48,7 @@ function EditLogForm({ log, content }: LoadedLog) {
     handleSubmit(async (edited) => {
       const isDurationChanged = edited.durationMin !== original.durationMin;
       if (isDurationChanged && !(await confirmDuration(edited.durationMin))) return;
-      const isSaved = await dispatch(saveLogWithBenchmark(log.id, edited, [original.versionId]));
-      if (isSaved) showToast('Workout saved');
-      leaveScreen();
+      await saveWrite(saveLogWithBenchmark(log.id, edited, [original.versionId]), 'Workout saved');
     }),
   );
   const hasErrors = Object.keys(errors).length > 0;

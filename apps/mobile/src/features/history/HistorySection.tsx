@@ -1,12 +1,12 @@
 import { formatDate } from '@muster/core/lib/dates';
 import { useState } from 'react';
-import { FlatList, type ListRenderItemInfo } from 'react-native';
+import type { ListRenderItemInfo } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
 import { LoadingState } from '../../components/ui/LoadingState';
-import { screenContentStyle } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import type { LocalLog } from '../../sync/selectors';
 import { LogRow } from './LogRow';
@@ -14,8 +14,6 @@ import { QuickLogSheet } from './QuickLogSheet';
 import { useHistory } from './use-history';
 
 const INITIAL_ROW_COUNT = 7;
-/** In screens of rows that stay mounted. With fewer, a fast scroll on the web can stall paging. */
-const WINDOW_SIZE = 5;
 
 function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
   const month = formatDate(log.date, 'MMMM YYYY');
@@ -44,12 +42,10 @@ export function HistorySection() {
 
   return (
     <>
-      <FlatList
+      <List
         data={logs}
         renderItem={renderItem}
         initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SIZE}
-        contentContainerStyle={screenContentStyle}
         onEndReached={errorMessage ? undefined : loadMore}
         ListHeaderComponent={
           <Button icon="add" label="Quick log" onPress={() => setIsLogging(true)} />

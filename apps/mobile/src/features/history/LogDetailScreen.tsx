@@ -6,9 +6,9 @@ import { Card } from '../../components/ui/Card';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSave } from '../../hooks/use-save';
+import { useAppSelector } from '../../store/hooks';
 import { ActivityFillOffer } from './ActivityFillOffer';
 import { deleteLogWithBenchmark } from './log-actions';
 import { getLogHeader } from './log-header';
@@ -20,12 +20,12 @@ import { LogTotalsCard } from './LogTotalsCard';
 import { selectLogBenchmark } from './selectors';
 
 function LogDetail({ log, content }: LoadedLog) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave();
   const hasBenchmark = useAppSelector((state) => selectLogBenchmark(state, log.id) !== undefined);
   const [isConfirming, setIsConfirming] = useState(false);
   const deletion = useAsyncAction(async () => {
     goBack();
-    if (await dispatch(deleteLogWithBenchmark(log))) showToast('Workout deleted');
+    await saveWrite(deleteLogWithBenchmark(log), 'Workout deleted');
   });
 
   return (

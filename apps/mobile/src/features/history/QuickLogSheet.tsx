@@ -7,11 +7,11 @@ import { ChoiceField } from '../../components/ui/ChoiceField';
 import { DateField } from '../../components/ui/DateField';
 import { NumberField } from '../../components/ui/NumberField';
 import { RecordSheet } from '../../components/ui/RecordSheet';
-import { showToast } from '../../components/ui/ToastHost';
 import { useField } from '../../hooks/use-field';
+import { useSave } from '../../hooks/use-save';
 import { usePorts } from '../../session/context';
 import { selectToday } from '../../store/app-slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { saveLog } from '../../sync/writes';
 import { RpeField } from './RpeField';
 import { EnduranceFields } from './sets/EnduranceFields';
@@ -24,7 +24,7 @@ const KIND_OPTIONS = logKindSchema.options.map((value) => ({
 
 /** Logs training that was not done in the player, so that it counts toward load. */
 export function QuickLogSheet({ onClose }: { onClose: () => void }) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave(onClose);
   const { createUuid } = usePorts();
   const today = useAppSelector(selectToday);
   const { confirmDuration, durationDialog } = useDurationCheck();
@@ -48,9 +48,7 @@ export function QuickLogSheet({ onClose }: { onClose: () => void }) {
 
   const saveQuickLog = handleSubmit(async (quickLog) => {
     if (!(await confirmDuration(quickLog.durationMin))) return;
-    if (await dispatch(saveLog(createUuid(), buildQuickLogContent(quickLog))))
-      showToast('Workout saved');
-    onClose();
+    await saveWrite(saveLog(createUuid(), buildQuickLogContent(quickLog)), 'Workout saved');
   });
 
   return (

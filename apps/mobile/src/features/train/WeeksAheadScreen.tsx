@@ -1,14 +1,14 @@
 import type { PlannedWorkout } from '@muster/core/catalogue/workout';
 import { listRestorableWorkouts, restoreWorkout } from '@muster/core/training/plan-changes';
 import type { ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { goBack } from '../../components/navigation';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
 import { ListRow } from '../../components/ui/ListRow';
-import { Screen, screenContentStyle } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { DividedList } from '../programs/DividedList';
 import { saveEnrollment } from '../programs/enrollment-actions';
@@ -18,7 +18,7 @@ import { PlanEventNotice } from './PlanEventNotice';
 import { selectCalendarWeeks } from './selectors';
 
 /** About one screen of cards. */
-const INITIAL_WEEK_COUNT = 3;
+const INITIAL_WEEK_COUNT = 2;
 
 interface OmittedCardProps {
   label: string;
@@ -70,13 +70,11 @@ export function WeeksAheadScreen() {
 
   return (
     <Screen eyebrow={plan?.program.title} title="Weeks ahead" onBack={goBack} isScrollable={false}>
-      <FlatList
+      <List
         data={weeks}
         keyExtractor={({ weekStart }) => weekStart}
         renderItem={({ item }) => <CalendarWeekCard week={item} />}
         initialNumToRender={INITIAL_WEEK_COUNT}
-        windowSize={3}
-        contentContainerStyle={screenContentStyle}
         ListHeaderComponent={plan ? <PlanChanges plan={plan} /> : null}
         ListFooterComponent={
           <OmittedCard

@@ -10,8 +10,8 @@ import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
-import { showToast } from '../../components/ui/ToastHost';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSave } from '../../hooks/use-save';
+import { useAppSelector } from '../../store/hooks';
 import type { DailyWorkout } from '../daily-workout/selectors';
 import { saveEnrollment } from '../programs/enrollment-actions';
 import { selectActivePlan } from '../programs/selectors';
@@ -25,7 +25,7 @@ interface WorkoutActionsProps {
 }
 
 export function WorkoutActions({ scheduled, due, onDone }: WorkoutActionsProps) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave();
   const plan = useAppSelector(selectActivePlan);
   const openWorkout = useOpenWorkout();
   const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
@@ -36,7 +36,7 @@ export function WorkoutActions({ scheduled, due, onDone }: WorkoutActionsProps) 
 
   async function saveChange(changed: Enrollment, confirmation: string) {
     onDone();
-    if (await dispatch(saveEnrollment(changed))) showToast(confirmation);
+    await saveWrite(saveEnrollment(changed), confirmation);
   }
 
   function handleStart(daily: DailyWorkout) {

@@ -9,9 +9,9 @@ import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { TextButton } from '../../components/ui/TextButton';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useSave } from '../../hooks/use-save';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { saveMax } from '../maxes/max-actions';
 import { selectCurrentMaxes, selectMaxes } from '../maxes/selectors';
@@ -25,7 +25,7 @@ interface MaxOfferProps {
 
 /** Offers the Epley estimate as the new max. */
 export function MaxOffer({ movementId, movementName, estimate, workoutDate }: MaxOfferProps) {
-  const dispatch = useAppDispatch();
+  const saveWrite = useSave();
   const units = useAppSelector(selectUnits);
   const maxes = useAppSelector(selectMaxes).filter((max) => max.movementId === movementId);
   const currentMaxKg = useAppSelector(selectCurrentMaxes).get(movementId)?.valueKg ?? 0;
@@ -36,7 +36,7 @@ export function MaxOffer({ movementId, movementName, estimate, workoutDate }: Ma
   const isRecord = isRecordEstimate(estimate, maxes, workoutDate);
   const save = useAsyncAction(async () => {
     setIsConfirming(false);
-    if (await dispatch(saveMax({ movementId, valueKg, kind: 'estimated' }))) showToast('Max saved');
+    await saveWrite(saveMax({ movementId, valueKg, kind: 'estimated' }), 'Max saved');
   });
 
   return (
