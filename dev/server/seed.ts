@@ -6,6 +6,7 @@ import { indexCurrentMaxes } from '@muster/core/training/max';
 import type { Database } from '@muster/db/client';
 import { users } from '@muster/db/schema/users';
 import { createPasswordAccount } from '@muster/server/accounts/passwords';
+import { findUserRow } from '@muster/server/accounts/users';
 import { deleteRecords, listRecords, putRecords } from '@muster/server/sync/records';
 import { runUserWrite, type UserWrite } from '@muster/server/sync/user-write';
 import { eq } from 'drizzle-orm';
@@ -78,7 +79,7 @@ async function ensureAccount(
   db: Database,
   { email, displayName, role }: TestLogin,
 ): Promise<string> {
-  const [existing] = await db.select().from(users).where(eq(users.email, email));
+  const existing = await findUserRow(db, email);
   if (existing) return existing.id;
 
   const userId = await createPasswordAccount(db, { email, password: TEST_PASSWORD });

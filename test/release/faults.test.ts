@@ -197,6 +197,14 @@ test('an unreachable database stops the server with one sentence', async () => {
   );
 });
 
+test('a port that is in use stops the server with one sentence', async ({ cluster }) => {
+  const PORT = new URL(cluster.instances[0].url).port;
+
+  await expect(startReleaseServer({ DATABASE_URL: cluster.database.url, PORT })).rejects.toThrow(
+    /: Cannot listen on .* \(EADDRINUSE\): change HOST or PORT\.$/,
+  );
+});
+
 test('every invalid setting is named at start', async () => {
   await expect(startReleaseServer({ DATABASE_URL: '', APP_SECRET: 'short' })).rejects.toThrow(
     'DATABASE_URL is not set.\nAPP_SECRET is invalid: must have 32 characters or more.',

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import type { ServerResponse } from 'node:http';
+import type { Server } from 'node:net';
 import { promisify } from 'node:util';
-import { serve } from '@hono/node-server';
+import { createAdaptorServer } from '@hono/node-server';
 import type { DestinationStream } from 'pino';
 import { WebSocketServer } from 'ws';
 import { createAuthenticator } from './accounts/authentication';
@@ -10,16 +11,19 @@ import type { AccountPorts } from './accounts/module';
 import { createApp } from './app';
 import { openDatabase } from './lib/database';
 import { parseEnvironment, type Environment } from './lib/environment';
-import { startJobRunner } from './lib/jobs';
+import { OperatorError } from './lib/errors';
+import { startJobRunner } from './lib/job-runner';
 import { createLogger } from './lib/logger';
 import type { Dependencies } from './lib/module';
 import type { Route } from './lib/route';
-import { settingsSchema } from './lib/settings';
+import { settingsSchema, type Settings } from './lib/settings';
 import { createModules } from './modules';
 import { createSystemRoutes } from './system/routes';
 import { createWebApp } from './system/web-app';
 
 const MAX_SOCKET_MESSAGE_BYTES = 32 * 1024;
+/** A burst of webhooks overflows Node's default of 511, and a dropped connection waits a second. */
+const ACCEPT_BACKLOG = 4096;
 
 export interface ServerOptions extends AccountPorts {
   environment: Environment;
@@ -44,6 +48,13 @@ async function createDependencies(options: ServerOptions): Promise<Dependencies>
   return { db, logger, settings, environment, authenticate: createAuthenticator(db, settings) };
 }
 
+async function startListening(httpServer: Server, { HOST, PORT }: Settings): Promise<void> {
+  httpServer.listen({ host: HOST, port: PORT, backlog: ACCEPT_BACKLOG });
+  await once(httpServer, 'listening').catch(({ code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot listen on ${HOST}:${PORT} (${code}): change HOST or PORT.`);
+  });
+}
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const dependencies = await createDependencies(options);
   const { db, logger, settings } = dependencies;
@@ -59,15 +70,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   for (const module of modules) await module.start?.();
   const jobHandlers = modules.flatMap((module) => module.jobs ?? []);
   const jobRunner = await startJobRunner(db, jobHandlers, logger);
-  const httpServer = serve({
+  const httpServer = createAdaptorServer({
     fetch: app.fetch,
     hostname: settings.HOST,
-    port: settings.PORT,
     websocket: {
       server: new WebSocketServer({ noServer: true, maxPayload: MAX_SOCKET_MESSAGE_BYTES }),
     },
   });
-  await once(httpServer, 'listening');
+  await startListening(httpServer, settings);
   logger.info({ host: settings.HOST, port: settings.PORT }, 'Listening');
 
   return {

@@ -10,7 +10,7 @@ import { runWithDatabase } from '../lib/admin-command';
 import { OperatorError } from '../lib/errors';
 import { addTeamMembers, createTeam, removeTeamMembers } from './teams';
 
-async function findTeam(db: Database, idOrName: string) {
+async function getTeam(db: Database, idOrName: string) {
   const [team, ...others] = await db
     .select()
     .from(rooms)
@@ -30,14 +30,14 @@ async function runCreate(db: Database, name: string, addresses: string[]) {
 }
 
 async function runAdd(db: Database, idOrName: string, addresses: string[]) {
-  const team = await findTeam(db, idOrName);
+  const team = await getTeam(db, idOrName);
   const userIds = await getVerifiedUserIds(db, addresses);
   await runTransaction(db, (tx) => addTeamMembers(tx, team, userIds));
   return addresses.map((address) => `${address}: in ${team.name}`);
 }
 
 async function runRemove(db: Database, idOrName: string, addresses: string[]) {
-  const team = await findTeam(db, idOrName);
+  const team = await getTeam(db, idOrName);
   const userIds = await getUserIds(db, addresses);
   await runTransaction(db, (tx) => removeTeamMembers(tx, team.id, userIds));
   return addresses.map((address) => `${address}: not in ${team.name}`);

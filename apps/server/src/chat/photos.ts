@@ -46,14 +46,7 @@ export async function getPhotoResponse(db: Database, userId: string, photoId: st
     .where(and(eq(photos.id, photoId), isAllowed));
   if (!photo) throw new ApiError('not_found', 'That photo does not exist.');
 
-  return new Response(photo.bytes, {
-    headers: {
-      'Content-Type': 'image/jpeg',
-      'X-Content-Type-Options': 'nosniff',
-      // An HTTP cache would outlive a sign-out. The app has its own cache, which it can clear.
-      'Cache-Control': 'no-store',
-    },
-  });
+  return new Response(photo.bytes, { headers: { 'Content-Type': 'image/jpeg' } });
 }
 
 /**

@@ -3,9 +3,9 @@ import { canModerate, type Actor } from '@muster/core/chat/permissions';
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@muster/core/chat/room';
 import { runTransaction, type Database, type Transaction } from '@muster/db/client';
 import { roomMembers, rooms } from '@muster/db/schema/chat';
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { ApiError } from '../lib/errors';
-import { getMemberRoom, matchMember, type RoomRow } from './membership';
+import { getMemberRoom, type RoomRow } from './membership';
 import { publishNotification } from './notifications';
 import { listCoaches } from './people';
 
@@ -38,12 +38,9 @@ export async function addTeamMembers(
   { id: roomId, revision }: Pick<RoomRow, 'id' | 'revision'>,
   userIds: readonly string[],
 ): Promise<void> {
-  for (const userId of userIds) {
-    await tx
-      .insert(roomMembers)
-      .values({ roomId, userId, readPosition: revision })
-      .onConflictDoNothing();
-  }
+  if (userIds.length === 0) return;
+  const members = userIds.map((userId) => ({ roomId, userId, readPosition: revision }));
+  await tx.insert(roomMembers).values(members).onConflictDoNothing();
   await publishTeamChange(tx, roomId, userIds);
 }
 
@@ -52,9 +49,9 @@ export async function removeTeamMembers(
   roomId: string,
   userIds: readonly string[],
 ): Promise<void> {
-  for (const userId of userIds) {
-    await tx.delete(roomMembers).where(matchMember(roomId, userId));
-  }
+  await tx
+    .delete(roomMembers)
+    .where(and(eq(roomMembers.roomId, roomId), inArray(roomMembers.userId, userIds)));
   await publishTeamChange(tx, roomId, userIds);
 }
 

@@ -2,7 +2,7 @@ import { createDatabase, type Database } from '@muster/db/client';
 import { migrateDatabase } from '@muster/db/migrate';
 import type { Logger } from 'pino';
 import { OperatorError } from './errors';
-import { migrateJobQueue } from './jobs';
+import { migrateJobQueue } from './job-runner';
 
 export async function connectDatabase(url: string, logger: Logger): Promise<Database> {
   const db = createDatabase(url, (err) => logger.warn({ err }, 'Database connection lost'));

@@ -1,20 +1,23 @@
+import { splitIntoChunks } from '@muster/core/lib/arrays';
 import { vendorSchema, type Vendor } from '@muster/core/wearables/device-link';
 import { getPullStart } from '@muster/core/wearables/health-source';
 import type { Database, Executor } from '@muster/db/client';
+import { records } from '@muster/db/schema/records';
 import { vendorGrants } from '@muster/db/schema/wearables';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { createJobBatcher } from '../lib/job-batcher';
-import { enqueueJob, handleJob, type JobHandler } from '../lib/jobs';
+import { enqueueJob, enqueueJobs, handleJob, type JobHandler } from '../lib/jobs';
 import type { EnqueueNotifications } from './connector';
 import type { WearablesContext } from './context';
 import { findGrant, matchVendorAccount, type VendorAccount } from './grants';
-import { findLink } from './link-status';
 import { syncGrant, syncTaskSchema } from './sync';
 import { getDateAtOffset } from './vendor-dates';
 import { VendorRateLimitError } from './vendor-http';
 
 /** Spreading the daily catch-ups keeps them within a vendor's per-minute limit. */
 const CATCH_UP_SPREAD_MS = 23 * 60 * 60 * 1000;
+const CATCH_UPS_PER_INSERT = 5000;
 const MAX_RETRY_JITTER_SEC = 60;
 
 const syncPayloadSchema = z.object({
@@ -29,9 +32,9 @@ export function enqueueBackfill(executor: Executor, account: VendorAccount): Pro
 }
 
 export function createNotificationQueue(db: Database, vendor: Vendor): EnqueueNotifications {
-  const enqueueJobs = createJobBatcher(db, syncJob);
+  const enqueueInBatch = createJobBatcher(db, syncJob);
   return (notifications) =>
-    enqueueJobs(
+    enqueueInBatch(
       notifications.map(({ vendorUserId, event }) => ({
         vendor,
         vendorUserId,
@@ -40,27 +43,42 @@ export function createNotificationQueue(db: Database, vendor: Vendor): EnqueueNo
     );
 }
 
-export async function enqueueCatchUps(db: Database): Promise<void> {
+function listLinkedAccounts(db: Database) {
   const { userId, vendor, vendorUserId } = vendorGrants;
-  const grants = await db
-    .select({ userId, account: { vendor, vendorUserId } })
+  return db
+    .select({
+      vendor,
+      vendorUserId,
+      lastSyncAt: sql<string | null>`${records.data} ->> 'lastSyncAt'`,
+    })
     .from(vendorGrants)
+    .leftJoin(
+      records,
+      and(
+        eq(records.userId, userId),
+        eq(records.collection, 'deviceLinks'),
+        eq(records.id, vendor),
+      ),
+    )
     .orderBy(userId);
-  const today = getDateAtOffset(Date.now(), 0);
+}
 
-  for (const [index, grant] of grants.entries()) {
-    const { account } = grant;
-    const link = await findLink(db, grant.userId, account.vendor);
-    const since = getPullStart(link?.lastSyncAt ?? null, today);
-    await enqueueJob(
-      db,
-      syncJob,
-      { ...account, task: { type: 'catch_up', since } },
-      {
-        runAt: new Date(Date.now() + (CATCH_UP_SPREAD_MS * index) / grants.length),
-        jobKey: `catch_up:${account.vendor}:${account.vendorUserId}`,
-      },
-    );
+export async function enqueueCatchUps(db: Database): Promise<void> {
+  const accounts = await listLinkedAccounts(db);
+  const nowMs = Date.now();
+  const today = getDateAtOffset(nowMs, 0);
+
+  const jobs = accounts.map(({ vendor, vendorUserId, lastSyncAt }, index) => ({
+    payload: {
+      vendor,
+      vendorUserId,
+      task: { type: 'catch_up' as const, since: getPullStart(lastSyncAt, today) },
+    },
+    runAt: new Date(nowMs + (CATCH_UP_SPREAD_MS * index) / accounts.length),
+    jobKey: `catch_up:${vendor}:${vendorUserId}`,
+  }));
+  for (const chunk of splitIntoChunks(jobs, CATCH_UPS_PER_INSERT)) {
+    await enqueueJobs(db, syncJob, chunk);
   }
 }
 
