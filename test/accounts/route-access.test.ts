@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES, getCollection } from '@muster/core/sync/collections';
 import { expect } from 'vitest';
 import { NEW_PASSWORD } from '../support/accounts';
@@ -7,6 +6,7 @@ import { createAthlete, getToday } from '../support/athlete';
 import { createImage } from '../support/chat';
 import { sendHttpRequest } from '../support/http';
 import { createLogVersion } from '../support/records';
+import { listRoutes, resolveRoute } from '../support/routes';
 import { createAthleteWithData, selectUserRows } from './user-rows';
 
 const WRITABLE_COLLECTIONS = COLLECTION_NAMES.filter((name) => getCollection(name).writePath);
@@ -55,13 +55,8 @@ const OPEN_WITHOUT_SUBSCRIPTION = [
   'DELETE /sources/:source/records',
 ];
 
-const listRoutes = (server) =>
-  server.routes.map(({ endpoint }) => `${endpoint.method.toUpperCase()} ${endpoint.path}`);
-
-function callRoute(server, route: string, caller, { params = {}, query = {}, body } = {}) {
-  const [method, template] = route.split(' ');
-  const path = template.replace(/:(\w+)/g, (_, name) => params[name] ?? randomUUID());
-  const url = `${server.url}${path}?${new URLSearchParams(query).toString()}`;
+function callRoute(server, route: string, caller, { body, ...input } = {}) {
+  const { method, url } = resolveRoute(server, route, input);
   return sendHttpRequest(method, url, body, caller?.session.accessToken);
 }
 

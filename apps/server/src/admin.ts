@@ -1,14 +1,4 @@
-import { Command } from 'commander';
-import { addAccountCommands } from './accounts/commands';
-import { addTeamCommands } from './chat/commands';
-import { addContentCommands } from './content/commands';
+import { createAdminProgram } from './admin-program';
 import { exitOnError } from './lib/errors';
-import { addSyncCommands } from './sync/commands';
 
-const program = new Command('admin').description('The Muster back office');
-addContentCommands(program);
-addAccountCommands(program);
-addTeamCommands(program);
-addSyncCommands(program);
-
-await program.parseAsync().catch(exitOnError);
+await createAdminProgram().parseAsync().catch(exitOnError);

@@ -65,6 +65,12 @@ test('an oversized upload without a length header is refused with 413', async ({
   expect(response.status).toBe(413);
 });
 
+test('a photo is kept out of HTTP caches', async ({ server, athlete, photo }) => {
+  const { headers } = await fetchAsUser(server, athlete, photo.url);
+
+  expect(headers.get('Cache-Control')).toBe('no-store');
+});
+
 test('a repeated upload stores one photo', async ({ server, athlete, photo }) => {
   const repeat = await athlete.request('POST', `/media?id=${photo.id}`, JPEG);
 
