@@ -46,6 +46,7 @@ test('skipping a test asks first', async ({ page, openPlan }) => {
   await getButton(page, 'Skip').click();
 
   await expect(getButton(page, 'Skip anyway')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('changing the training days lays the week out again', async ({ page, openPlan }) => {

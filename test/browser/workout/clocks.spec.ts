@@ -98,6 +98,7 @@ test('a test’s time shows its pace, becomes a benchmark and can be corrected',
   await startWorkout([createBlock([STEPS.ruck])], { isTest: true, benchmarkName: '4 km ruck' });
   await getInput(page, 'Ruck time, minutes').fill('38');
   await expect(page.getByText('Pace 9:30 /km')).toBeVisible();
+  await expectAccessible(page);
   await finishWorkout(page);
   await expect(page.getByText('4 km ruck: 38:00')).toBeVisible();
 

@@ -55,6 +55,7 @@ test.describe('in kilograms', () => {
   test('swapped, added and skipped work is logged as it was done', async ({ page, athlete }) => {
     await getTick(page, 'Back squat, set 1').click();
     await getButton(page, 'Back squat options').click();
+    await expectAccessible(page);
     await getButton(page, /^Swap movement/).click();
     await getInput(page, 'Search movements').fill('front');
     await expectAccessible(page);
@@ -81,6 +82,7 @@ test.describe('in kilograms', () => {
   }) => {
     await getTick(page, 'Back squat, set 1').click();
     await getButton(page, 'Save 122.5 kg as your Back squat max').click();
+    await expectAccessible(page);
     await getButton(page, 'Lower it to 122.5 kg').click();
 
     await expect(page.getByText('Your max', { exact: true })).toBeVisible();
@@ -90,6 +92,7 @@ test.describe('in kilograms', () => {
   test('a lowered workout is resumed from its bar', async ({ page }) => {
     await getTick(page, 'Back squat, set 1').click();
     await getButton(page, 'Lower the workout').click();
+    await expectAccessible(page);
     await getButton(page, 'Resume Test workout').click();
 
     await expect(getTick(page, 'Back squat, set 1')).toBeChecked();

@@ -4,7 +4,9 @@ import { useController, type Control, type FieldPath, type FieldValues } from 'r
 export function useField<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
   control: Control<Values, unknown, Output>,
   name: Name,
+  /** `deps` names the fields to validate again when this one changes. */
+  rules?: { deps: FieldPath<Values> },
 ) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules });
   return { value: field.value, onChange: field.onChange, errorMessage: fieldState.error?.message };
 }

@@ -6,6 +6,9 @@ import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
+/** A longer title is set smaller, so that two lines hold it on a narrow phone. */
+const MAX_LARGE_TITLE_LENGTH = 20;
+
 export interface ScreenHeaderProps {
   title: string;
   eyebrow?: ReactNode;
@@ -31,7 +34,11 @@ export function ScreenHeader({ title, eyebrow, onBack, leading, action }: Screen
             {eyebrow}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
+        >
           {title}
         </Text>
       </Column>

@@ -13,7 +13,7 @@ import { LogRow } from './LogRow';
 import { QuickLogSheet } from './QuickLogSheet';
 import { useHistory } from './use-history';
 
-const INITIAL_ROW_COUNT = 7;
+const INITIAL_ROW_COUNT = 6;
 
 function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
   const month = formatDate(log.date, 'MMMM YYYY');

@@ -6,9 +6,11 @@ import { CLOCK_NAMES } from '@muster/core/training/step-format';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { ChoiceField } from '../../../components/ui/ChoiceField';
+import { Column } from '../../../components/ui/Column';
 import { DurationField } from '../../../components/ui/DurationField';
 import { ListRow } from '../../../components/ui/ListRow';
 import { NumberField } from '../../../components/ui/NumberField';
+import { Row } from '../../../components/ui/Row';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Toggle } from '../../../components/ui/Toggle';
 import { useField } from '../../../hooks/use-field';
@@ -66,8 +68,14 @@ export function ClockSheet({ onClose }: { onClose: () => void }) {
       ) : null}
       {type.value === 'interval' ? (
         <>
-          <NumberField {...work} label="Work, seconds" />
-          <NumberField {...rest} label="Rest, seconds" />
+          <Row align="flex-start">
+            <Column fill>
+              <NumberField {...work} label="Work, seconds" />
+            </Column>
+            <Column fill>
+              <NumberField {...rest} label="Rest, seconds" />
+            </Column>
+          </Row>
           <NumberField {...roundCount} label="Rounds" />
         </>
       ) : null}

@@ -1,5 +1,6 @@
 import type { Movement } from '@muster/core/catalogue/movement';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Column } from '../../../components/ui/Column';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Text } from '../../../components/ui/Text';
@@ -11,6 +12,7 @@ interface MovementPickerProps {
 }
 
 export function MovementPicker({ movements, onPick }: MovementPickerProps) {
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const matches = movements.filter(({ name }) =>
     name.toLowerCase().includes(query.trim().toLowerCase()),
@@ -19,14 +21,15 @@ export function MovementPicker({ movements, onPick }: MovementPickerProps) {
   return (
     <>
       <TextField label="Search movements" autoCorrect={false} value={query} onChange={setQuery} />
-      <Column>
+      {/* Keeps the sheet's height, so that the search field does not move while typing. */}
+      <Column style={{ minHeight: height }}>
         {matches.map((movement) => (
           <ListRow key={movement.id} title={movement.name} onPress={() => onPick(movement)} />
         ))}
+        {matches.length === 0 ? (
+          <Text color="muted">No movement matches. Try a shorter word.</Text>
+        ) : null}
       </Column>
-      {matches.length === 0 ? (
-        <Text color="muted">No movement matches. Try a shorter word.</Text>
-      ) : null}
     </>
   );
 }

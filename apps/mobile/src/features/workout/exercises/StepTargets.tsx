@@ -34,7 +34,7 @@ export function StepTargets({ step }: { step: EnduranceStep }) {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 96,
+    flexBasis: 80,
     paddingVertical: spacing.md,
     paddingHorizontal: 10,
     borderWidth: 1,
