@@ -1,6 +1,5 @@
 import type { MovementKind } from '../catalogue/movement';
 import type { EnduranceStep } from '../catalogue/workout';
-import { sortBy } from '../lib/arrays';
 import { roundHalfUp } from '../lib/math';
 import type { Benchmark } from './benchmark';
 
@@ -44,18 +43,25 @@ function isUsableReference(benchmark: Benchmark): benchmark is TimedDistance {
   return pace >= PLAUSIBLE_PACE_SEC_PER_KM.min && pace <= PLAUSIBLE_PACE_SEC_PER_KM.max;
 }
 
+/** The id breaks a tie between dates, so that every phone picks the same benchmark. */
+function isLater(benchmark: Benchmark, other: Benchmark): boolean {
+  return benchmark.date === other.date ? benchmark.id > other.id : benchmark.date > other.date;
+}
+
 /** The latest run benchmark in Riegel's range, or the latest ruck benchmark with a similar pack. */
 export function findReferenceBenchmark(
   benchmarks: readonly Benchmark[],
   kind: 'run' | 'ruck',
   packKg = 0,
 ): TimedDistance | undefined {
-  const candidates = benchmarks
-    .filter((benchmark) => benchmark.kind === kind)
-    .filter((benchmark) => Math.abs((benchmark.packKg ?? 0) - packKg) <= MAX_PACK_DIFFERENCE_KG)
-    .filter(isUsableReference);
-  // The id breaks a tie between dates, so that every phone picks the same benchmark.
-  return sortBy(candidates, ({ date, id }) => `${date} ${id}`).at(-1);
+  // One pass without sorting, because this runs for every step of a program.
+  let latest: TimedDistance | undefined;
+  for (const benchmark of benchmarks) {
+    if (benchmark.kind !== kind || (latest && !isLater(benchmark, latest))) continue;
+    const hasSimilarPack = Math.abs((benchmark.packKg ?? 0) - packKg) <= MAX_PACK_DIFFERENCE_KG;
+    if (hasSimilarPack && isUsableReference(benchmark)) latest = benchmark;
+  }
+  return latest;
 }
 
 /** A hard, steady run over a set distance is a race, and takes the pace predicted for it. */

@@ -25,8 +25,8 @@ export const DISTANCE_UNITS: UnitsBySystem = {
 };
 
 export const ELEVATION_UNITS: UnitsBySystem = {
-  metric: { symbol: 'm', factor: 1, precision: 1 },
-  imperial: { symbol: 'ft', factor: 0.3048, precision: 1 },
+  metric: { symbol: 'm', factor: 1, precision: 0 },
+  imperial: { symbol: 'ft', factor: 0.3048, precision: 0 },
 };
 
 export const HEIGHT_UNITS: UnitsBySystem = {
