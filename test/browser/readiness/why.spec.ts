@@ -39,6 +39,7 @@ test('a record that is set aside counts as missing until it is used again', asyn
 
   await getButton(page, 'Set aside: WHOOP').click();
   await expect(page.getByRole('heading', { name: 'No score' })).toBeVisible();
+  await expect(page.getByText('This night is set aside').last()).toBeVisible();
 
   await getButton(page, 'Use again: WHOOP').click();
   await expect(page.getByRole('heading', { name: /^Why \d+/ })).toBeVisible();

@@ -78,6 +78,20 @@ test('a morning entry names the value that cannot be right', async ({ page, serv
   await expect(page.getByRole('alert')).toHaveText('Resting heart rate must be from 20 to 200.');
 });
 
+test('an empty morning entry is refused until it has any value', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await openApp(page, server, athlete, '/morning');
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter your sleep, resting pulse or HRV.');
+
+  await page.getByLabel('Resting pulse').fill('52');
+
+  await expect(page.getByRole('alert')).toBeHidden();
+});
+
 test("at midnight, yesterday's score gives way to the new day", async ({
   page,
   server,

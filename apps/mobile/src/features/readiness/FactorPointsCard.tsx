@@ -89,7 +89,7 @@ export function FactorPointsCard({ report }: { report: ReadinessReport }) {
         <Text
           variant="small"
           color="muted"
-        >{`${partialNote} The missing points are shared among them.`}</Text>
+        >{`${partialNote} A missing factor’s points go to the rest.`}</Text>
       ) : null}
     </Card>
   );

@@ -11,13 +11,13 @@ import { LoadingState } from '../../components/ui/LoadingState';
 import { NumberField } from '../../components/ui/NumberField';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { showToast } from '../../components/ui/ToastHost';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useDateParam } from '../../hooks/use-date-param';
 import { useField } from '../../hooks/use-field';
 import { useLeaveGuard } from '../../hooks/use-leave-guard';
+import { useSave } from '../../hooks/use-save';
 import { selectToday } from '../../store/app-slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { saveRecords } from '../../sync/writes';
 import { useReadinessFacts } from './use-readiness-facts';
 
@@ -31,7 +31,6 @@ const newEntrySchema = entrySchema.refine(
 );
 
 export function MorningEntryScreen() {
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const [date, setDate] = useDateParam();
   const { facts, errorMessage, retry } = useReadinessFacts({ from: date, to: date });
@@ -46,19 +45,19 @@ export function MorningEntryScreen() {
     resetOptions: { keepDirtyValues: true },
   });
   const sleep = useField(control, 'sleepMinutes');
-  const restingHr = useField(control, 'restingHr');
-  const hrv = useField(control, 'hrvMs');
+  const restingHr = useField(control, 'restingHr', { deps: 'sleepMinutes' });
+  const hrv = useField(control, 'hrvMs', { deps: 'sleepMinutes' });
 
   const { leaveScreen, leaveDialog } = useLeaveGuard(useFormState({ control }).isDirty);
 
-  const save = useAsyncAction(
-    handleSubmit(async (values) => {
-      const isSaved = await dispatch(
+  const save = useSave(leaveScreen);
+  const submission = useAsyncAction(
+    handleSubmit((values) =>
+      save(
         saveRecords('metrics', [{ ...existing, ...values, date, source: 'manual' }]),
-      );
-      if (isSaved) showToast('Morning saved');
-      leaveScreen();
-    }),
+        'Morning saved',
+      ),
+    ),
   );
 
   return (
@@ -71,8 +70,8 @@ export function MorningEntryScreen() {
           variant="primary"
           label="Save"
           isDisabled={!facts}
-          isLoading={save.isPending}
-          onPress={save.run}
+          isLoading={submission.isPending}
+          onPress={submission.run}
         />
       }
     >

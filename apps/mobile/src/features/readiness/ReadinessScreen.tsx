@@ -18,6 +18,7 @@ import { DailyActivityCard } from './DailyActivityCard';
 import { describeCalibration, describeUnknownScore } from './descriptions';
 import { FactorPointsCard } from './FactorPointsCard';
 import { ReadinessChart } from './ReadinessChart';
+import { selectHasExclusion } from './selectors';
 import { SleepCard } from './SleepCard';
 import { SourceRecordsCard } from './SourceRecordsCard';
 import { useReadinessFacts } from './use-readiness-facts';
@@ -27,6 +28,7 @@ const CHART_DAYS = 30;
 export function ReadinessScreen() {
   const today = useAppSelector(selectToday);
   const [date, setDate] = useDateParam();
+  const hasExclusion = useAppSelector((state) => selectHasExclusion(state, date));
   const { facts, errorMessage, retry } = useReadinessFacts(
     getTrailingRange(date, CHART_DAYS + BASELINE_WINDOW_DAYS),
   );
@@ -54,7 +56,10 @@ export function ReadinessScreen() {
       footer={dateStepper}
     >
       {report.score === null ? (
-        <Notice tone="info" {...describeUnknownScore(report, date === today)} />
+        <Notice
+          tone="info"
+          {...describeUnknownScore(report, { isToday: date === today, hasExclusion })}
+        />
       ) : (
         <>
           <FactorPointsCard report={report} />

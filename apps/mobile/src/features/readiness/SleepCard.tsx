@@ -4,6 +4,7 @@ import { formatHoursMinutes, formatNumber } from '@muster/core/units/format';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../components/theme';
 import { Card } from '../../components/ui/Card';
+import { Column } from '../../components/ui/Column';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 
@@ -38,13 +39,15 @@ export function SleepCard({ sleep }: { sleep: SleepMetric }) {
           </Row>
           <Row wrap justify="space-between">
             {stages.map(({ field, label, minutes, backgroundColor }) => (
-              <Row key={field} accessible gap="xs">
-                <View style={[styles.swatch, { backgroundColor }]} />
-                <Text variant="small" color="muted">
-                  {label}
-                </Text>
-                <Text variant="smallStrong">{formatHoursMinutes(minutes)}</Text>
-              </Row>
+              <Column key={field} accessible>
+                <Row gap="xs">
+                  <View style={[styles.swatch, { backgroundColor }]} />
+                  <Text variant="small" color="muted">
+                    {label}
+                  </Text>
+                </Row>
+                <Text variant="figure">{formatHoursMinutes(minutes)}</Text>
+              </Column>
             ))}
           </Row>
         </>

@@ -31,8 +31,18 @@ export function describeWorkload({ ratio }: Workload): string {
 }
 
 /** Why there is no score, and what to do about it. */
-export function describeUnknownScore({ evidence }: ReadinessReport, isToday: boolean) {
+export function describeUnknownScore(
+  { evidence }: ReadinessReport,
+  { isToday, hasExclusion }: { isToday: boolean; hasExclusion: boolean },
+) {
   const { dataDayCount, dayMetrics, hasWearableData } = evidence;
+  const hasNight = dayMetrics.some(hasRecoveryData);
+  if (hasExclusion && !hasNight) {
+    return {
+      title: 'This night is set aside',
+      message: 'Enter the morning by hand, or use the record again.',
+    };
+  }
   if (dataDayCount === 0) {
     return {
       title: 'No wearable data yet',
@@ -46,7 +56,7 @@ export function describeUnknownScore({ evidence }: ReadinessReport, isToday: boo
       message: `Muster is learning what is usual for you. A score needs ${remaining}.`,
     };
   }
-  if (dayMetrics.some(hasRecoveryData)) {
+  if (hasNight) {
     return {
       title: 'This source is still new',
       message: `HRV and pulse count after ${MIN_BASELINE_DAYS} days from one source. Add your sleep for a score now.`,

@@ -10,6 +10,10 @@ import { createRecordsSelector, selectLogs, selectUser } from '../../sync/select
 export const selectMetrics = createRecordsSelector('metrics');
 export const selectMetricExclusions = createRecordsSelector('metricExclusions');
 
+export function selectHasExclusion(state: RootState, date: LocalDate): boolean {
+  return selectMetricExclusions(state).some((exclusion) => exclusion.date === date);
+}
+
 /** The server knows of older logs than the cache holds, and the queue may hold an older one still. */
 function selectFirstLogDate(state: RootState): LocalDate | null {
   const serverDate = selectUser(state).firstLogDate;

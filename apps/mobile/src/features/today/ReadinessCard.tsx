@@ -20,7 +20,7 @@ import { selectLastSyncAt } from '../../sync/status-slice';
 import { selectSourceLastSyncAt } from '../devices/selectors';
 import { BAND_STYLES } from '../readiness/bands';
 import { describePartialScore, describeUnknownScore } from '../readiness/descriptions';
-import { selectTodayReadiness } from '../readiness/selectors';
+import { selectHasExclusion, selectMetrics, selectTodayReadiness } from '../readiness/selectors';
 import { FactorFigures } from './FactorFigures';
 
 const NARROW_WINDOW_WIDTH = 360;
@@ -32,16 +32,16 @@ function selectDataSyncAt(state: RootState, source: Source | undefined): string 
 }
 
 function ScoreRing({ report: { score, band } }: { report: ReadinessReport }) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { label, color, tone } = BAND_STYLES[band];
   return (
     <Ring
-      size={width < NARROW_WINDOW_WIDTH ? 112 : 140}
+      size={isNarrow ? 104 : 140}
       fraction={(score ?? 0) / 100}
       color={color}
       label={score === null ? 'Readiness unknown' : `Readiness ${score}, ${band}`}
     >
-      <Text variant={width < NARROW_WINDOW_WIDTH ? 'title' : 'display'} allowFontScaling={false}>
+      <Text variant={isNarrow ? 'title' : 'display'} allowFontScaling={false}>
         {score ?? '–'}
       </Text>
       <Text variant="label" color={tones[tone].color} allowFontScaling={false}>
@@ -74,7 +74,7 @@ function SourceLink({ report }: { report: ReadinessReport }) {
           </Text>
         </Column>
         <Text variant="smallStrong">
-          {report.score === null ? 'Earlier days' : `Why ${report.score}?`}
+          {report.score === null ? 'Details' : `Why ${report.score}?`}
         </Text>
         <Icon name="chevron-forward" size={16} />
       </Row>
@@ -84,7 +84,10 @@ function SourceLink({ report }: { report: ReadinessReport }) {
 
 export function ReadinessCard() {
   const report = useAppSelector(selectTodayReadiness);
-  const unknown = report.score === null ? describeUnknownScore(report, true) : null;
+  const hasMetrics = useAppSelector((state) => selectMetrics(state).length > 0);
+  const hasExclusion = useAppSelector((state) => selectHasExclusion(state, report.date));
+  const unknown =
+    report.score === null ? describeUnknownScore(report, { isToday: true, hasExclusion }) : null;
   const partialNote = describePartialScore(report);
   const hasEntry = report.evidence.dayMetrics.some(({ source }) => source === 'manual');
 
@@ -120,8 +123,12 @@ export function ReadinessCard() {
           <Button label="Devices" onPress={() => router.push('/devices')} />
         </Row>
       ) : null}
-      <Divider />
-      <SourceLink report={report} />
+      {hasMetrics ? (
+        <>
+          <Divider />
+          <SourceLink report={report} />
+        </>
+      ) : null}
     </Card>
   );
 }

@@ -49,7 +49,7 @@ function NoWorkoutCard() {
     <EmptyState
       icon="barbell-outline"
       title="Nothing planned"
-      message="Choose one, and Muster will fit each workout to your readiness."
+      message="Follow a program, and Muster fits each workout to your readiness."
     >
       <Button
         variant="primary"
