@@ -1,7 +1,8 @@
 import { expectAccessible } from '../../support/accessibility';
 import { getButton, openApp, setAirplaneMode } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
-import { getHeading, getRow, getWeekRows } from './plan-page';
+import { MONDAY } from '../../support/programs';
+import { getHeading, getRow, getWeekRows, startClock } from './plan-page';
 
 test('the catalogue filters by category', async ({ page, server, athlete }) => {
   await openApp(page, server, athlete, '/train?section=programs');
@@ -47,6 +48,7 @@ test('a program that was opened can be started without signal', async ({
   server,
   athlete,
 }) => {
+  await startClock(page, MONDAY);
   await openApp(page, server, athlete, '/programs/ruck-base');
   await getButton(page, 'Start this program').waitFor();
   await setAirplaneMode(page, true);
@@ -67,6 +69,20 @@ test('set-up says how much longer fewer days will take', async ({ page, server, 
 
   await expect(page.getByText('about 12 weeks instead of 8')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('set-up starts an event program on its first weekday, or else today', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await startClock(page, '2027-01-07');
+  await openApp(page, server, athlete, '/programs/ruck-base/setup');
+  await expect(page.getByLabel('First workout')).toHaveValue('2027-01-12');
+
+  await getButton(page, 'Start today').click();
+
+  await expect(page.getByLabel('First workout')).toHaveValue('2027-01-07');
 });
 
 test('set-up refuses more days than the program has', async ({ page, server, athlete }) => {
@@ -92,6 +108,35 @@ test('the catalogue lists every program', async ({ page, server, athlete }) => {
   const { body } = await athlete.request('GET', '/programs');
 
   await openApp(page, server, athlete, '/train?section=programs');
+  await getRow(page, /Recommended/).hover();
+  await page.mouse.wheel(0, 200);
 
   await expect(getRow(page, 'days a week')).toHaveCount(body.items.length);
+});
+
+test('set-up asks before it drops a typed max', async ({ page, server, athlete }) => {
+  await openApp(page, server, athlete, '/programs/barbell-strength');
+  await getButton(page, 'Start this program').click();
+  await page.getByLabel('Back squat, kg').fill('140');
+
+  await getButton(page, 'Back').click();
+
+  await expect(getButton(page, 'Discard changes')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a catalogue that failed to download arrives on a retry', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await page.route(`${server.url}/programs`, (route) => route.abort());
+  await openApp(page, server, athlete, '/train?section=programs');
+  await expect(page.getByText('Connect to download the programs')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+
+  await expect(getRow(page, /Recommended/)).toBeVisible();
 });

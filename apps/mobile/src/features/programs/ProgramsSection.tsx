@@ -1,10 +1,10 @@
 import { programCategorySchema, type ProgramCategory } from '@muster/core/catalogue/program';
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../components/theme';
 import { Chip } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { screenContentStyle } from '../../components/ui/Screen';
+import { List } from '../../components/ui/List';
 import { useAppSelector } from '../../store/hooks';
 import { CATEGORY_LABELS } from './descriptions';
 import { MissingDownloadState } from './MissingDownloadState';
@@ -12,7 +12,7 @@ import { ProgramCard } from './ProgramCard';
 import { selectRankedPrograms } from './selectors';
 
 /** About one screen of cards. */
-const INITIAL_CARD_COUNT = 4;
+const INITIAL_CARD_COUNT = 3;
 
 const FILTERS = [
   { category: null, label: 'All' },
@@ -63,12 +63,11 @@ export function ProgramsSection() {
   const [category, setCategory] = useState<ProgramCategory | null>(null);
 
   return (
-    <FlatList
+    <List
       data={programs.filter((program) => category === null || program.category === category)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ProgramCard program={item} isRecommended={item === programs[0]} />}
       initialNumToRender={INITIAL_CARD_COUNT}
-      contentContainerStyle={screenContentStyle}
       ListHeaderComponent={<CategoryFilter value={category} onChange={setCategory} />}
       ListEmptyComponent={NoProgramsState}
     />

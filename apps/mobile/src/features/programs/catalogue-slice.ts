@@ -13,13 +13,17 @@ import type { AppThunk } from '../../store/types';
 /** Bounds the storage row: a whole program takes up to about 150 kB. */
 const MAX_STORED_PROGRAMS = 3;
 
-const catalogueStateSchema = z.object({
+const storedStateSchema = z.object({
   summaries: z.array(programSummarySchema),
   /** Most recently fetched first. */
   programs: z.array(programSchema),
   movements: z.array(movementSchema),
 });
-type CatalogueState = z.infer<typeof catalogueStateSchema>;
+type Catalogue = z.infer<typeof storedStateSchema>;
+
+interface CatalogueState extends Catalogue {
+  isFetching: boolean;
+}
 
 declare module '../../store/types' {
   interface RootState {
@@ -27,13 +31,27 @@ declare module '../../store/types' {
   }
 }
 
-const initialState: CatalogueState = { summaries: [], programs: [], movements: [] };
+const initialState: CatalogueState = {
+  summaries: [],
+  programs: [],
+  movements: [],
+  isFetching: false,
+};
 
 const catalogueSlice = createSlice({
   name: 'catalogue',
   initialState,
   reducers: {
-    catalogueReceived: (_state, { payload }: PayloadAction<CatalogueState>) => payload,
+    fetchStarted(state) {
+      state.isFetching = true;
+    },
+    fetchSucceeded: (_state, { payload }: PayloadAction<Catalogue>) => ({
+      ...payload,
+      isFetching: false,
+    }),
+    fetchFailed(state) {
+      state.isFetching = false;
+    },
     movementsReceived(state, { payload }: PayloadAction<Movement[]>) {
       state.movements = payload;
     },
@@ -46,36 +64,45 @@ const catalogueSlice = createSlice({
     selectProgramSummaries: (state) => state.summaries,
     selectStoredPrograms: (state) => state.programs,
     selectMovements: (state) => state.movements,
+    selectIsCatalogueFetching: (state) => state.isFetching,
   },
 });
 
+const { fetchStarted, fetchSucceeded, fetchFailed } = catalogueSlice.actions;
 export const { movementsReceived, programStored } = catalogueSlice.actions;
-export const { selectProgramSummaries, selectStoredPrograms, selectMovements } =
-  catalogueSlice.selectors;
+export const {
+  selectProgramSummaries,
+  selectStoredPrograms,
+  selectMovements,
+  selectIsCatalogueFetching,
+} = catalogueSlice.selectors;
 
 export const catalogueSliceDefinition = defineSlice(catalogueSlice, {
   retention: 'cache',
-  schema: catalogueStateSchema,
+  schema: storedStateSchema,
 });
 
 /** Fetches the summaries, the movements and the whole of each program in `programIds`. */
 export function fetchCatalogue(programIds: readonly string[]): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api }) => {
     const ids = [...new Set(programIds)].slice(0, MAX_STORED_PROGRAMS);
-    const [summaries, ...fetched] = await Promise.all([
-      api.request(listProgramsEndpoint, {}),
-      ...ids.map((id) => api.request(getProgramEndpoint, { params: { id } })),
-    ]);
-    // Fetched last, so that it holds every movement that those programs name.
-    const movements = await api.request(listMovementsEndpoint, {});
+    dispatch(fetchStarted());
+    try {
+      const [summaries, ...fetched] = await Promise.all([
+        api.request(listProgramsEndpoint, {}),
+        ...ids.map((id) => api.request(getProgramEndpoint, { params: { id } })),
+      ]);
+      // Fetched last, so that it holds every movement that those programs name.
+      const movements = await api.request(listMovementsEndpoint, {});
 
-    const retained = selectStoredPrograms(getState()).filter(({ id }) => !ids.includes(id));
-    dispatch(
-      catalogueSlice.actions.catalogueReceived({
-        summaries: summaries.items,
-        programs: [...fetched, ...retained].slice(0, MAX_STORED_PROGRAMS),
-        movements: movements.items,
-      }),
-    );
+      const retained = selectStoredPrograms(getState()).filter(({ id }) => !ids.includes(id));
+      const programs = [...fetched, ...retained].slice(0, MAX_STORED_PROGRAMS);
+      dispatch(
+        fetchSucceeded({ summaries: summaries.items, programs, movements: movements.items }),
+      );
+    } catch (error) {
+      dispatch(fetchFailed());
+      throw error;
+    }
   };
 }

@@ -2,7 +2,11 @@ import { sortBy } from '@muster/core/lib/arrays';
 import type { Feature, RootState } from '../../store/types';
 import { changesPulled } from '../../sync/actions';
 import { ignoreRequestError } from '../../sync/request-error';
-import { catalogueSliceDefinition, fetchCatalogue } from './catalogue-slice';
+import {
+  catalogueSliceDefinition,
+  fetchCatalogue,
+  selectProgramSummaries,
+} from './catalogue-slice';
 import { selectActiveEnrollment, selectActivePlan, selectEnrollments } from './selectors';
 
 const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
@@ -15,6 +19,11 @@ function listEnrolledProgramIds(state: RootState): string[] {
   );
 }
 
+function isContentMissing(state: RootState): boolean {
+  if (selectProgramSummaries(state).length === 0) return true;
+  return selectActiveEnrollment(state) !== undefined && selectActivePlan(state) === null;
+}
+
 export const programsFeature: Feature = {
   slices: [catalogueSliceDefinition],
   start({ startListening, dispatch, getState, services: { ports } }) {
@@ -23,8 +32,8 @@ export const programsFeature: Feature = {
     async function refreshCatalogue() {
       const state = getState();
       const nowMs = ports.getCurrentTime().getTime();
-      const isProgramMissing = selectActiveEnrollment(state) && !selectActivePlan(state);
-      if (!isProgramMissing && Math.abs(nowMs - refreshedAtMs) < REFRESH_INTERVAL_MS) return;
+      const isFresh = Math.abs(nowMs - refreshedAtMs) < REFRESH_INTERVAL_MS;
+      if (isFresh && !isContentMissing(state)) return;
       await dispatch(fetchCatalogue(listEnrolledProgramIds(state)));
       refreshedAtMs = nowMs;
     }

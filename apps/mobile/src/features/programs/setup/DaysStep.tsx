@@ -25,7 +25,8 @@ export function DaysStep({
   const weekdays = useField(control, 'trainingWeekdays');
   const startDate = useField(control, 'startDate');
   const alignedDate = findAlignedStartDate(startDate.value, weekdays.value);
-  const canAlign = weekdays.value.length === program.daysPerWeek && alignedDate !== startDate.value;
+  const hasAllDays = weekdays.value.length === program.daysPerWeek;
+  const canAlign = hasAllDays && alignedDate !== startDate.value;
 
   return (
     <>
@@ -37,8 +38,8 @@ export function DaysStep({
           {...startDate}
           label="First workout"
           hint={
-            canAlign
-              ? `Start on ${formatPlanDate(alignedDate)}, and each week’s last workout falls on your last training day of the week.`
+            hasAllDays
+              ? `With a start on ${formatPlanDate(alignedDate)}, each week’s last workout falls on your last training day of the week.`
               : undefined
           }
           min={today}
@@ -49,6 +50,9 @@ export function DaysStep({
             label={`Start on ${formatPlanDate(alignedDate)}`}
             onPress={() => startDate.onChange(alignedDate)}
           />
+        ) : null}
+        {startDate.value > today ? (
+          <Button label="Start today" onPress={() => startDate.onChange(today)} />
         ) : null}
       </Card>
     </>

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { listPercentageLiftIds, type Program } from '@muster/core/catalogue/program';
 import { suggestWeekdays } from '@muster/core/catalogue/recommendation';
-import { previewNewSchedule } from '@muster/core/training/plan-changes';
+import { findAlignedStartDate, previewNewSchedule } from '@muster/core/training/plan-changes';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { goBack } from '../../../components/navigation';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -13,6 +13,7 @@ import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useField } from '../../../hooks/use-field';
+import { useLeaveGuard } from '../../../hooks/use-leave-guard';
 import { selectToday } from '../../../store/app-slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
@@ -36,13 +37,17 @@ function useSetupForm(program: Program, liftIds: readonly string[]) {
   const today = useAppSelector(selectToday);
   const { daysPerWeek } = useAppSelector(selectUser);
   const maxes = useAppSelector(selectCurrentMaxes);
+  const trainingWeekdays = suggestWeekdays(program, daysPerWeek ?? program.daysPerWeek);
+  // An aligned start puts each week's long day on the last training day of the calendar week.
+  const isAligned =
+    program.goalEvent !== undefined && trainingWeekdays.length === program.daysPerWeek;
   return useForm<SetupValues>({
     resolver: zodResolver(createSetupSchema(program)),
     mode: 'onChange',
     defaultValues: {
       maxesKg: Object.fromEntries(liftIds.map((id) => [id, maxes.get(id)?.valueKg ?? null])),
-      trainingWeekdays: suggestWeekdays(program, daysPerWeek ?? program.daysPerWeek),
-      startDate: today,
+      trainingWeekdays,
+      startDate: isAligned ? findAlignedStartDate(today, trainingWeekdays) : today,
       eventDate: null,
     },
   });
@@ -75,6 +80,10 @@ function SetupFlow({ program }: { program: Program }) {
       setStepIndex(stepIndex + 1);
     }
   });
+
+  // The guard is off while `advance` leaves for the plan.
+  const { isDirty } = useFormState({ control });
+  const { leaveDialog } = useLeaveGuard(isDirty && !advance.isPending);
 
   return (
     <Screen
@@ -109,6 +118,7 @@ function SetupFlow({ program }: { program: Program }) {
         />
       ) : null}
       <Notice tone="red" message={advance.errorMessage} />
+      {leaveDialog}
     </Screen>
   );
 }
