@@ -25,6 +25,7 @@ test('logging servings of a recipe lowers the fuel remaining on Today', async ({
   await page.getByTestId('fuel-remaining-card').click();
 
   await getButton(page, 'Log a recipe').click();
+  await expectAccessible(page);
   await selectRecipe(page, 'Chicken fried rice');
   await getButton(page, 'More servings').click();
   await expectAccessible(page);
@@ -49,7 +50,7 @@ test('macros entered offline survive a restart', async ({ page, server, athlete 
   await expect(page.getByTestId('meals')).toContainText('220 kcal');
 });
 
-test('a meal without figures is refused beside the field', async ({ page, server, athlete }) => {
+test('a meal without figures is refused until it has one', async ({ page, server, athlete }) => {
   await openApp(page, server, athlete, '/fuel');
   await getButton(page, 'Enter macros').click();
 
@@ -57,6 +58,8 @@ test('a meal without figures is refused beside the field', async ({ page, server
 
   await expect(page.getByRole('alert')).toHaveText('Enter the calories, or at least one macro.');
   await expectAccessible(page);
+  await page.getByLabel('Protein, g').fill('30');
+  await expect(page.getByRole('alert')).toBeHidden();
 });
 
 test('a meal entered by hand can be corrected', async ({ page, server, athlete }) => {
@@ -92,6 +95,7 @@ test('a meal is deleted after confirmation', async ({ page, server, athlete }) =
 
   await getButton(page, /Test meal/).click();
   await getButton(page, 'Delete').click();
+  await expectAccessible(page);
   await getButton(page, 'Delete it').click();
 
   await expect(page.getByTestId('meals')).toContainText('Nothing logged');

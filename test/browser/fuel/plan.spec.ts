@@ -1,7 +1,7 @@
 import { addDays, formatLongDate } from '@muster/core/lib/dates';
 import type { Page } from '@playwright/test';
 import { expectAccessible } from '../../support/accessibility';
-import { getToday } from '../../support/athlete';
+import { createAthlete, getToday } from '../../support/athlete';
 import { getButton, openApp } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
 import { createPlanEntry } from '../../support/fuel';
@@ -68,4 +68,15 @@ test('the plan warns of a meal whose recipe was removed', async ({ page, athlete
   await page.reload();
 
   await expect(page.getByText('leave out 1 meal whose recipe is unavailable')).toBeVisible();
+});
+
+test('a recipe that is still loading is not called unavailable', async ({ page, server }) => {
+  const athlete = await createAthlete(server);
+  await athlete.request('PUT', '/meal-plan-entries', { items: [createPlanEntry()] });
+  await page.route(`${server.url}/recipes`, () => {});
+
+  await openApp(page, server, athlete, '/fuel?section=plan');
+
+  await expect(getButton(page, /Loading recipe/)).toBeVisible();
+  await expect(page.getByText('unavailable')).toBeHidden();
 });

@@ -35,6 +35,9 @@ test('ingredients scale with the servings', async ({ page, server, athlete }) =>
 
   await expect(page.getByTestId('ingredients')).toContainText('Chicken300 g');
   await expectAccessible(page);
+  await getButton(page, 'Add to plan').click();
+  await expect(page.getByRole('dialog')).toContainText(/Servings to cook\D*3/);
+  await expectAccessible(page);
 });
 
 test('ingredients are in ounces for imperial units', async ({ page, server }) => {

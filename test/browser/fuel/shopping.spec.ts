@@ -73,7 +73,21 @@ test('clearing removes only the checked items', async ({ page, server, athlete }
   await openApp(page, server, athlete, '/fuel?section=shopping');
 
   await getButton(page, 'Clear checked').click();
+  await expectAccessible(page);
   await getButton(page, 'Clear').click();
 
   await expect(page.getByRole('checkbox')).toHaveText([/Tea/]);
+});
+
+test('fast scrolling reaches the end of a long list', async ({ page, server, athlete }) => {
+  await athlete.request('PUT', '/shopping-items', {
+    items: Array.from({ length: 100 }, (_, index) => createManualItem({ name: `Item ${index}` })),
+  });
+  await openApp(page, server, athlete, '/fuel?section=shopping');
+  await page.getByTestId('shopping-list').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getCheckbox(page, /^Item 99/)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
 });

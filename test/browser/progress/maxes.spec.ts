@@ -44,6 +44,7 @@ test('a max can be estimated from a set', async ({ page, server, athlete }) => {
   await page.getByRole('radio', { name: 'Estimated' }).click();
   await page.getByLabel('Set load, kg').fill('120');
   await page.getByLabel('Reps').fill('3');
+  await expectAccessible(page);
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, /^132 kg Estimated/)).toBeVisible();

@@ -6,10 +6,10 @@ import { ChoiceField } from '../../components/ui/ChoiceField';
 import { DateField } from '../../components/ui/DateField';
 import { NumberField } from '../../components/ui/NumberField';
 import { RecordSheet } from '../../components/ui/RecordSheet';
-import { showToast } from '../../components/ui/ToastHost';
 import { useField } from '../../hooks/use-field';
+import { useSave } from '../../hooks/use-save';
 import { selectToday } from '../../store/app-slice';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { deleteRecords } from '../../sync/writes';
 import { MAX_KIND_LABELS } from './descriptions';
@@ -32,7 +32,7 @@ interface MaxSheetProps {
 }
 
 export function MaxSheet({ lift, max, onClose }: MaxSheetProps) {
-  const dispatch = useAppDispatch();
+  const save = useSave(onClose);
   const today = useAppSelector(selectToday);
   const units = useAppSelector(selectUnits);
   const { control, handleSubmit, formState } = useForm({
@@ -43,18 +43,9 @@ export function MaxSheet({ lift, max, onClose }: MaxSheetProps) {
   const kind = useField(control, 'kind');
   const date = useField(control, 'date');
 
-  const handleSave = handleSubmit(async (values) => {
-    const isSaved = await dispatch(
-      saveMax({ ...values, id: max?.id, movementId: lift.movementId }),
-    );
-    if (isSaved) showToast('Max saved');
-    onClose();
-  });
-
-  async function deleteMax(id: string) {
-    if (await dispatch(deleteRecords('maxes', [id]))) showToast('Max deleted');
-    onClose();
-  }
+  const handleSave = handleSubmit((values) =>
+    save(saveMax({ ...values, id: max?.id, movementId: lift.movementId }), 'Max saved'),
+  );
 
   return (
     <RecordSheet
@@ -69,7 +60,7 @@ export function MaxSheet({ lift, max, onClose }: MaxSheetProps) {
             lift.maxes.length > 1
               ? 'Workouts will take their loads from the latest max that is left.'
               : 'Workouts will ask you to choose the load for this lift.',
-          onConfirm: () => deleteMax(max.id),
+          onConfirm: () => save(deleteRecords('maxes', [max.id]), 'Max deleted'),
         }
       }
     >

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { ChartList } from '../../components/charts/ChartList';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
+import { MissingDownloadState } from '../programs/MissingDownloadState';
 import { LiftRow } from './LiftRow';
 import { MaxTrend } from './MaxTrend';
 import { selectLifts } from './selectors';
@@ -14,7 +15,8 @@ export function MaxTrendsSection() {
   const lifts = useAppSelector(selectLifts);
 
   return (
-    <ChartList
+    <List
+      initialNumToRender={2}
       data={lifts.filter(({ maxes }) => maxes.length > 0)}
       keyExtractor={(lift) => lift.movementId}
       renderItem={({ item: lift }) => (
@@ -24,17 +26,21 @@ export function MaxTrendsSection() {
         </Card>
       )}
       ListEmptyComponent={
-        <EmptyState
-          icon="barbell-outline"
-          title="No maxes yet"
-          message="Record a one-rep max, and each lift’s trend appears here."
-        >
-          <Button
-            variant="primary"
-            label="Add a max"
-            onPress={() => router.navigate('/train?section=maxes')}
-          />
-        </EmptyState>
+        lifts.length === 0 ? (
+          <MissingDownloadState subject="the lifts" />
+        ) : (
+          <EmptyState
+            icon="barbell-outline"
+            title="No maxes yet"
+            message="Record a one-rep max, and each lift’s trend appears here."
+          >
+            <Button
+              variant="primary"
+              label="Add a max"
+              onPress={() => router.navigate('/train?section=maxes')}
+            />
+          </EmptyState>
+        )
       }
     />
   );

@@ -1,7 +1,8 @@
 import type { Movement } from '@muster/core/catalogue/movement';
+import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
 import { useState } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../components/theme';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
@@ -54,8 +55,9 @@ export function DemonstrationPlayer({ movement, onRetry }: DemonstrationPlayerPr
         />
         {movement.posterUrl && !hasFirstFrame ? (
           <Image
-            source={{ uri: apiUrl + movement.posterUrl }}
-            resizeMode="contain"
+            accessibilityLabel=""
+            source={apiUrl + movement.posterUrl}
+            contentFit="contain"
             style={styles.layer}
           />
         ) : null}

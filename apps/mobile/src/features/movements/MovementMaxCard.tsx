@@ -1,5 +1,3 @@
-import { formatDate } from '@muster/core/lib/dates';
-import { formatWeight } from '@muster/core/units/format';
 import { router } from 'expo-router';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
@@ -9,6 +7,7 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectUser } from '../../sync/selectors';
+import { buildMaxFigure, describeMax } from '../maxes/descriptions';
 import { selectCurrentMaxes } from '../maxes/selectors';
 
 export function MovementMaxCard({ movementId }: { movementId: string }) {
@@ -21,11 +20,9 @@ export function MovementMaxCard({ movementId }: { movementId: string }) {
     <Card label="Your max" gap="xs" onPress={openMax}>
       <Row>
         <Column fill>
-          <Figure value={max ? formatWeight(max.valueKg, units) : 'Not set'} />
+          <Figure {...(max ? buildMaxFigure(max, units) : { value: 'Not set' })} />
           <Text variant="small" color="muted">
-            {max
-              ? `${max.kind === 'tested' ? 'Tested' : 'Estimated'} ${formatDate(max.date, 'D MMM YYYY')}`
-              : 'Add one and your workouts show what to lift.'}
+            {max ? describeMax(max) : 'Add one and your workouts show what to lift.'}
           </Text>
         </Column>
         {openMax ? <Icon name="chevron-forward" color="muted" /> : null}

@@ -1,7 +1,7 @@
 import type { MealLog } from '@muster/core/fuel/meal-log';
 import { formatNumber } from '@muster/core/units/format';
+import { useSave } from '../../../hooks/use-save';
 import { deleteRecords, saveRecords } from '../../../sync/writes';
-import { useSave } from '../use-save';
 import { ManualMealSheet } from './ManualMealSheet';
 import { MealServingsSheet } from './MealServingsSheet';
 
@@ -11,7 +11,6 @@ export function EditMealSheet({ meal, onClose }: { meal: MealLog; onClose: () =>
   return (
     <MealSheet
       meal={meal}
-
       onSave={(changes) => save(saveRecords('mealLogs', [{ ...meal, ...changes }]), 'Meal saved')}
       deletion={{
         title: 'Delete this meal?',

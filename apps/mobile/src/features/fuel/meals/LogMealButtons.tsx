@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Row';
-import { useSave } from '../use-save';
+import { useSave } from '../../../hooks/use-save';
 import { ManualMealSheet } from './ManualMealSheet';
 import { logMeal } from './meal-actions';
 

@@ -1,7 +1,7 @@
 import { createRecipeMeal } from '@muster/core/fuel/meal-log';
 import type { Recipe } from '@muster/core/fuel/recipe';
 import type { LocalDate } from '@muster/core/lib/dates';
-import { useSave } from '../use-save';
+import { useSave } from '../../../hooks/use-save';
 import { logMeal } from './meal-actions';
 import { MealServingsSheet } from './MealServingsSheet';
 
@@ -20,7 +20,6 @@ export function LogRecipeSheet({ recipe, date, onClose, onLogged }: LogRecipeShe
   return (
     <MealServingsSheet
       meal={createRecipeMeal(recipe)}
-
       onSave={(meal) => save(logMeal(meal, date), 'Meal logged')}
       onClose={onClose}
     />

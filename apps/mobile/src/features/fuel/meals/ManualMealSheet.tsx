@@ -30,7 +30,7 @@ interface GramsFieldProps {
 }
 
 function GramsField({ control, nutrient }: GramsFieldProps) {
-  const field = useField(control, nutrient.key);
+  const field = useField(control, nutrient.key, { deps: 'kcal' });
   return (
     <Column fill>
       <NumberField {...field} label={`${nutrient.label}, g`} />

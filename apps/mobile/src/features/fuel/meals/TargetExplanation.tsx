@@ -3,9 +3,9 @@ import type { LocalDate } from '@muster/core/lib/dates';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
+import { useSave } from '../../../hooks/use-save';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
-import { useSave } from '../use-save';
 import { storeProfileTarget } from './meal-actions';
 import { selectProfileTarget, selectProfileTargetDescription } from './selectors';
 

@@ -1,8 +1,8 @@
 import { getDefaultSlot } from '@muster/core/fuel/meal-plan';
 import type { Recipe } from '@muster/core/fuel/recipe';
+import { useSave } from '../../../hooks/use-save';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
-import { useSave } from '../use-save';
 import { addPlanEntry } from './plan-actions';
 import { PlanEntrySheet } from './PlanEntrySheet';
 

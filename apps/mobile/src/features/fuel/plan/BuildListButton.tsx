@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
+import { useSave } from '../../../hooks/use-save';
 import { useAppSelector } from '../../../store/hooks';
 import { showFuelSection } from '../navigation';
 import { selectCheckedIds } from '../shopping/selectors';
 import { rebuildShoppingList } from '../shopping/shopping-actions';
-import { useSave } from '../use-save';
 
 interface BuildListButtonProps {
   entries: readonly MealPlanEntry[];

@@ -1,11 +1,11 @@
 import type { MealPlanEntry } from '@muster/core/fuel/meal-plan';
 import { Button } from '../../../components/ui/Button';
 import { Row } from '../../../components/ui/Row';
+import { useSave } from '../../../hooks/use-save';
 import { useAppSelector } from '../../../store/hooks';
 import { deleteRecords, saveRecords } from '../../../sync/writes';
 import { openPlanPicker, openRecipe } from '../navigation';
 import { selectRecipeTitle } from '../recipes/selectors';
-import { useSave } from '../use-save';
 import { PlanEntrySheet } from './PlanEntrySheet';
 
 export function EditPlanEntrySheet({

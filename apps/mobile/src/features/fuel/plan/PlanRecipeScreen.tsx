@@ -5,9 +5,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { goBack } from '../../../components/navigation';
 import { Screen } from '../../../components/ui/Screen';
 import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useSave } from '../../../hooks/use-save';
 import { RecipeList } from '../recipes/RecipeList';
 import { useFetchRecipes } from '../recipes/use-fetch-recipes';
-import { useSave } from '../use-save';
 import { addPlanEntry } from './plan-actions';
 
 const paramsSchema = mealPlanEntrySchema.pick({ date: true, slot: true });

@@ -7,14 +7,14 @@ import {
 import { filterByDateRange, listDates } from '@muster/core/lib/dates';
 import { formatCount } from '@muster/core/lib/text';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { Column } from '../../../components/ui/Column';
+import { List } from '../../../components/ui/List';
+import { LoadingState } from '../../../components/ui/LoadingState';
 import { Notice } from '../../../components/ui/Notice';
-import { screenContentStyle } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
-import { selectRecipesById } from '../recipes/selectors';
+import { selectIsLibraryLoading, selectRecipesById } from '../recipes/selectors';
 import { BuildListButton } from './BuildListButton';
 import { EditPlanEntrySheet } from './EditPlanEntrySheet';
 import { PlanDayCard } from './PlanDayCard';
@@ -23,6 +23,7 @@ import { WeekStepper } from './WeekStepper';
 
 function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
   const recipesById = useAppSelector(selectRecipesById);
+  const isLibraryLoading = useAppSelector(selectIsLibraryLoading);
   if (entries.length === 0) {
     return (
       <Notice message="Tap a meal below to choose its recipe. Then build your shopping list here." />
@@ -30,6 +31,8 @@ function BuildListAction({ entries }: { entries: readonly MealPlanEntry[] }) {
   }
 
   const unavailableCount = entries.filter(({ recipeId }) => !recipesById.has(recipeId)).length;
+  if (unavailableCount > 0 && isLibraryLoading) return <LoadingState />;
+
   return (
     <>
       {unavailableCount > 0 ? (
@@ -56,7 +59,7 @@ export function PlanSection() {
 
   return (
     <>
-      <FlatList
+      <List
         data={listDates(week)}
         renderItem={({ item: date }) => (
           <PlanDayCard
@@ -75,8 +78,7 @@ export function PlanSection() {
             <BuildListAction entries={entries} />
           </Column>
         }
-        initialNumToRender={3}
-        contentContainerStyle={screenContentStyle}
+        initialNumToRender={entries.length > 0 ? 2 : 4}
       />
       {editedEntry ? (
         <EditPlanEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />

@@ -8,10 +8,10 @@ import { Icon } from '../../../components/ui/Icon';
 import { NUTRIENTS } from '../nutrients';
 import { RECIPE_CATEGORIES } from './categories';
 
+const PLATE_SIZE = 124;
 const RIM_RADIUS = 41;
 const RIM_LENGTH = 2 * Math.PI * RIM_RADIUS;
 const ARC_GAP = 9;
-const ICON_SCALE = 0.42;
 
 function listRimArcs(recipe: Recipe) {
   const totalKcal = Math.max(calculateKcal(recipe), 1);
@@ -26,11 +26,16 @@ function listRimArcs(recipe: Recipe) {
 }
 
 /** A plate with the icon of the recipe's category. Its rim shows each macro's share of the calories. */
-export function MacroPlate({ recipe, size }: { recipe: Recipe; size: number }) {
+export function MacroPlate({ recipe }: { recipe: Recipe }) {
   const { icon, tone } = RECIPE_CATEGORIES[recipe.category];
   return (
-    <View style={[styles.plate, { width: size, height: size }]}>
-      <Svg width={size} height={size} viewBox="-50 -50 100 100" style={StyleSheet.absoluteFill}>
+    <View style={styles.plate}>
+      <Svg
+        width={PLATE_SIZE}
+        height={PLATE_SIZE}
+        viewBox="-50 -50 100 100"
+        style={StyleSheet.absoluteFill}
+      >
         {listRimArcs(recipe).map(({ color, length, offset }) => (
           <Circle
             key={color}
@@ -44,13 +49,15 @@ export function MacroPlate({ recipe, size }: { recipe: Recipe; size: number }) {
           />
         ))}
       </Svg>
-      <Icon name={icon} size={size * ICON_SCALE} color={tones[tone].color} />
+      <Icon name={icon} size={52} color={tones[tone].color} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   plate: {
+    width: PLATE_SIZE,
+    height: PLATE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -5,13 +5,12 @@ import {
   type RecipeFilter,
 } from '@muster/core/fuel/recipe-search';
 import { useRef, useState } from 'react';
-import { FlatList, Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
+import { List } from '../../../components/ui/List';
 import { Notice } from '../../../components/ui/Notice';
-import { screenContentStyle } from '../../../components/ui/Screen';
 import { useAppSelector } from '../../../store/hooks';
 import { EmptyResults } from './EmptyResults';
 import { RecipeFilters } from './RecipeFilters';
-import { THUMBNAIL_SIZE } from './RecipePicture';
 import { RecipeRow } from './RecipeRow';
 import {
   selectFavoriteIds,
@@ -20,7 +19,8 @@ import {
   selectSearchIndex,
 } from './selectors';
 
-const MIN_ROW_HEIGHT = THUMBNAIL_SIZE + screenContentStyle.gap;
+/** About one screen of rows. */
+const INITIAL_ROW_COUNT = 8;
 
 function PartialLibraryNotice() {
   return <Notice message="These are the recipes saved on this phone. Connect to see them all." />;
@@ -39,16 +39,12 @@ export function RecipeList({ preferredCategory, onSelect }: RecipeListProps) {
   const isPartial = useAppSelector(selectIsLibraryPartial);
   const errorMessage = useAppSelector(selectRecipesErrorMessage);
   const [filter, setFilter] = useState(EMPTY_RECIPE_FILTER);
-  // Until it is scrolled, the list holds just over one screen of rows, so a keystroke renders few.
-  const firstPageSize = Math.floor(useWindowDimensions().height / MIN_ROW_HEIGHT);
-  const [isFirstPageOnly, setIsFirstPageOnly] = useState(true);
   const listRef = useRef<FlatList<Recipe>>(null);
   const results = searchRecipes(searchIndex, filter, { favoriteIds, preferredCategory });
 
   function changeFilter(changes: Partial<RecipeFilter>) {
-    setFilter((previous) => ({ ...previous, ...changes }));
-    setIsFirstPageOnly(true);
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilter((previous) => ({ ...previous, ...changes }));
   }
 
   function handleSelect(recipe: Recipe) {
@@ -59,10 +55,10 @@ export function RecipeList({ preferredCategory, onSelect }: RecipeListProps) {
   return (
     <>
       <RecipeFilters filter={filter} onChange={changeFilter} />
-      <FlatList
+      <List
         ref={listRef}
         testID="recipe-list"
-        data={isFirstPageOnly ? results.slice(0, firstPageSize) : results}
+        data={results}
         // Keyed by index, so that a keystroke updates the mounted rows instead of replacing them.
         keyExtractor={(_recipe, index) => String(index)}
         renderItem={({ item }) => (
@@ -75,13 +71,8 @@ export function RecipeList({ preferredCategory, onSelect }: RecipeListProps) {
             onReset={() => setFilter(EMPTY_RECIPE_FILTER)}
           />
         }
-        onScroll={({ nativeEvent }) => {
-          if (nativeEvent.contentOffset.y > 0) setIsFirstPageOnly(false);
-        }}
-        windowSize={5}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
       />
     </>
   );

@@ -3,12 +3,10 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, radii, tones, type ColorName } from '../../../components/theme';
+import { Icon } from '../../../components/ui/Icon';
 import { usePorts } from '../../../session/context';
 import { RECIPE_CATEGORIES } from './categories';
 import { MacroPlate } from './MacroPlate';
-
-export const THUMBNAIL_SIZE = 60;
-const PLATE_SIZES = { thumbnail: 46, banner: 124 };
 
 const CONTOUR_LINES_PATH = [
   'M-240-52C-196-40-150-52-128-90',
@@ -47,17 +45,24 @@ function PlaceSetting({ color }: { color: ColorName }) {
 
 interface RecipePictureProps {
   recipe: Recipe;
-  variant: keyof typeof PLATE_SIZES;
+  variant: 'thumbnail' | 'banner';
 }
 
 /** The placeholder lies under the image, so it also shows while an image loads or cannot. */
 export function RecipePicture({ recipe, variant }: RecipePictureProps) {
   const { apiUrl } = usePorts();
-  const { color, backgroundColor } = tones[RECIPE_CATEGORIES[recipe.category].tone];
+  const { icon, tone } = RECIPE_CATEGORIES[recipe.category];
+  const { color, backgroundColor } = tones[tone];
   return (
     <View aria-hidden style={[styles.frame, styles[variant], { backgroundColor }]}>
-      {variant === 'banner' ? <PlaceSetting color={color} /> : null}
-      <MacroPlate recipe={recipe} size={PLATE_SIZES[variant]} />
+      {variant === 'banner' ? (
+        <>
+          <PlaceSetting color={color} />
+          <MacroPlate recipe={recipe} />
+        </>
+      ) : (
+        <Icon name={icon} size={26} color={color} />
+      )}
       {recipe.imageUrl ? (
         <Image
           accessibilityLabel=""
@@ -72,6 +77,6 @@ export function RecipePicture({ recipe, variant }: RecipePictureProps) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.control },
+  thumbnail: { width: 60, height: 60, borderRadius: radii.control },
   banner: { height: 168, borderRadius: radii.card },
 });

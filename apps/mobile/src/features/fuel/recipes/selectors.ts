@@ -20,13 +20,17 @@ export const selectIsLibraryPartial = (state: RootState) =>
 
 export const selectRecipesErrorMessage = (state: RootState) => state.recipes.errorMessage;
 
+export const selectIsLibraryLoading = (state: RootState) =>
+  !selectIsLibraryFetched(state) && selectRecipesErrorMessage(state) === null;
+
 export const selectRecipesById = createSelector(
   [selectRecipes],
   (recipes): RecipesById => new Map(recipes.map((recipe) => [recipe.id, recipe])),
 );
 
 export function selectRecipeTitle(state: RootState, recipeId: string): string {
-  return selectRecipesById(state).get(recipeId)?.title ?? 'Recipe unavailable';
+  const placeholder = selectIsLibraryLoading(state) ? 'Loading recipe' : 'Recipe unavailable';
+  return selectRecipesById(state).get(recipeId)?.title ?? placeholder;
 }
 
 export const selectSearchIndex = createSelector([selectRecipes], buildSearchIndex);

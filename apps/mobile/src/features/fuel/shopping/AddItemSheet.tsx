@@ -9,7 +9,7 @@ import { RecordSheet } from '../../../components/ui/RecordSheet';
 import { Row } from '../../../components/ui/Row';
 import { TextField } from '../../../components/ui/TextField';
 import { useField } from '../../../hooks/use-field';
-import { useSave } from '../use-save';
+import { useSave } from '../../../hooks/use-save';
 import { INGREDIENT_CATEGORY_LABELS } from './categories';
 import { addManualItem } from './shopping-actions';
 
@@ -25,7 +25,7 @@ export function AddItemSheet({ onClose }: { onClose: () => void }) {
   });
   const name = useField(control, 'name');
   const quantity = useField(control, 'qty');
-  const unit = useField(control, 'unit');
+  const unit = useField(control, 'unit', { deps: 'qty' });
   const category = useField(control, 'category');
   const save = useSave(onClose);
   const saveItem = handleSubmit((item) => save(addManualItem(item), 'Added to your list'));

@@ -6,8 +6,8 @@ import { ConfirmDialog } from '../../../components/ui/ConfirmDialog';
 import { Figure } from '../../../components/ui/Figure';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Row } from '../../../components/ui/Row';
+import { useSave } from '../../../hooks/use-save';
 import { useAppSelector } from '../../../store/hooks';
-import { useSave } from '../use-save';
 import { selectCheckedIds, selectItemCount } from './selectors';
 import { clearCheckedItems } from './shopping-actions';
 
@@ -15,7 +15,12 @@ export function ShoppingProgressCard({ onAddItem }: { onAddItem: () => void }) {
   const itemCount = useAppSelector(selectItemCount);
   const checkedCount = useAppSelector((state) => selectCheckedIds(state).length);
   const [isConfirming, setIsConfirming] = useState(false);
-  const save = useSave(() => setIsConfirming(false));
+  const save = useSave();
+
+  function confirmClearing() {
+    setIsConfirming(false);
+    void save(clearCheckedItems(), 'Checked items cleared');
+  }
 
   return (
     <Card
@@ -37,7 +42,7 @@ export function ShoppingProgressCard({ onAddItem }: { onAddItem: () => void }) {
           title={`Clear ${formatCount(checkedCount, 'checked item')}?`}
           message="Ingredients from your plan come back if you build the list again."
           confirmLabel="Clear"
-          onConfirm={() => void save(clearCheckedItems(), 'Checked items cleared')}
+          onConfirm={confirmClearing}
           onCancel={() => setIsConfirming(false)}
         />
       ) : null}

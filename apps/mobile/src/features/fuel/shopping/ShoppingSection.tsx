@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../../components/theme';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { List } from '../../../components/ui/List';
 import { screenContentStyle } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
@@ -12,6 +13,9 @@ import { INGREDIENT_CATEGORY_LABELS } from './categories';
 import { selectListEntries, type ListEntry } from './selectors';
 import { ShoppingProgressCard } from './ShoppingProgressCard';
 import { ShoppingRow } from './ShoppingRow';
+
+/** About one screen of headings and items. */
+const INITIAL_ENTRY_COUNT = 10;
 
 function getEntryKey({ category, itemId }: ListEntry): string {
   return itemId ?? category;
@@ -32,7 +36,7 @@ export function ShoppingSection() {
 
   return (
     <>
-      <FlatList
+      <List
         testID="shopping-list"
         data={entries}
         keyExtractor={getEntryKey}
@@ -54,8 +58,7 @@ export function ShoppingSection() {
             <Button label="Add item" onPress={() => setIsAdding(true)} />
           </EmptyState>
         }
-        initialNumToRender={14}
-        windowSize={3}
+        initialNumToRender={INITIAL_ENTRY_COUNT}
         contentContainerStyle={[screenContentStyle, styles.content]}
       />
       {isAdding ? <AddItemSheet onClose={() => setIsAdding(false)} /> : null}
