@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { setTimeout as delay } from 'node:timers/promises';
 import { addDays } from '@muster/core/lib/dates';
 import { runMaintenanceQuery } from '@muster/dev/server/database';
@@ -153,6 +155,17 @@ test('SIGTERM under load drains and exits cleanly', async ({ cluster }) => {
 
   expect(lostIds).toEqual([]);
   expect(statuses.filter((status) => status !== 'no reply')).toEqual([200]);
+});
+
+test('SIGTERM does not wait indefinitely for a stalled upload', async ({ cluster }) => {
+  const [instance] = cluster.instances;
+  const headers = { 'Content-Length': 100, Expect: '100-continue' };
+  const upload = request(`${instance.url}/auth/login`, { method: 'POST', headers });
+  await once(upload, 'continue');
+
+  const [exitCode] = await Promise.all([instance.stop('SIGTERM'), once(upload, 'error')]);
+
+  expect(exitCode).toBe(0);
 });
 
 test('after a restore from pg_dump, a phone stays signed in and returns the newer log', async ({

@@ -15,6 +15,8 @@ export async function startReleaseServer(settings: Record<string, string>) {
   const subprocess = execa(process.execPath, ['apps/server/dist/main.js'], {
     cwd: PROJECT_DIRECTORY,
     reject: false,
+    // Longer than the server's own drain timeout.
+    forceKillAfterDelay: 20_000,
     extendEnv: false,
     env: {
       APP_SECRET: 'a-test-secret-of-more-than-32-characters',
