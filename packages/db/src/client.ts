@@ -3,6 +3,12 @@ import pg from 'pg';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 5000;
+const SESSION_OPTIONS = [
+  // On large tables, JIT compilation takes longer than any of our queries runs.
+  '-c jit=off',
+  // A host that vanishes does not close its connections, which would keep their row locks for hours.
+  '-c idle_in_transaction_session_timeout=60s',
+];
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 /** The pool or a transaction. */
@@ -15,8 +21,7 @@ export function createDatabase(url: string, onConnectionError: (error: Error) =>
     connectionString: url,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // On large tables, JIT compilation takes longer than any of our queries runs.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
   });
   // Without both listeners, a PostgreSQL restart raises an unhandled `error` event.
   pool.on('error', onConnectionError);
