@@ -94,6 +94,20 @@ test('a queue never grows into a row that Android cannot read back', async ({ ph
   expect(phone.select(selectLogs)).toHaveLength(results.filter(Boolean).length);
 });
 
+test('the pull after a write does not store the cache a second time', async ({ phone }) => {
+  // Every pull of an empty account is a snapshot, which replaces the caches.
+  await saveNewLog(phone);
+  await phone.synchronize();
+  await phone.session.services.persistState();
+  const setItem = vi.spyOn(phone.ports.storage, 'setItem');
+
+  await saveNewLog(phone);
+  await phone.synchronize();
+  await phone.session.services.persistState();
+
+  expect(setItem.mock.calls.filter(([key]) => key.endsWith('.logsCache'))).toHaveLength(1);
+});
+
 test('a cache that was dropped is pulled again', async ({ athlete, phone }) => {
   await saveNewLog(phone);
   await phone.synchronize();

@@ -38,14 +38,21 @@ export function selectCache<Name extends CollectionName>(state: RootState, name:
   return state[key] as Cache<RecordOf<Name>>;
 }
 
-function applyChanges(name: CollectionName, records: Cache['records'], allChanges: Change[]) {
-  const changes = allChanges.filter((change) => change.collection === name);
-  if (changes.length === 0) return records;
+function isSameRecord(left: AnyRecord | undefined, right: AnyRecord | undefined): boolean {
+  return left && right ? JSON.stringify(left) === JSON.stringify(right) : left === right;
+}
 
-  const updated = { ...records };
-  for (const { id, data } of changes) {
+/** Returns `records` itself if nothing differs, as when a pull repeats an acknowledged write. */
+function applyChanges(name: CollectionName, records: Cache['records'], changes: Change[]) {
+  const { schema } = getCollection(name);
+  let updated = records;
+  for (const { collection, id, data } of changes) {
+    if (collection !== name) continue;
     // A deletion, and a record that only a newer app can parse, both leave the cache.
-    const record = getCollection(name).schema.nullable().safeParse(data).data;
+    const record = data === null ? undefined : schema.safeParse(data).data;
+    if (isSameRecord(updated[id], record)) continue;
+
+    if (updated === records) updated = { ...records };
     if (record) updated[id] = record;
     else delete updated[id];
   }

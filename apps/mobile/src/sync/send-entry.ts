@@ -3,9 +3,12 @@ import type { ApiClient } from '@muster/core/api/endpoint';
 import { createWriteEndpoint } from '@muster/core/sync/endpoints';
 import { putLogEndpoint } from '@muster/core/training/endpoints';
 import { buildLogRecord } from '@muster/core/training/log-record';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { Acknowledgement } from './actions';
 import type { QueueEntry } from './queue-entry';
 import { RequestError } from './request-error';
+
+const getWriteEndpoint = weakMapMemoize(createWriteEndpoint);
 
 export async function sendEntry(
   api: ApiClient,
@@ -26,5 +29,5 @@ export async function sendEntry(
   const { collection, changes } = write;
   const items = Object.values(changes).filter((record) => record !== null);
   const deletedIds = Object.keys(changes).filter((id) => changes[id] === null);
-  return api.request(createWriteEndpoint(collection), { body: { writeId, items, deletedIds } });
+  return api.request(getWriteEndpoint(collection), { body: { writeId, items, deletedIds } });
 }
