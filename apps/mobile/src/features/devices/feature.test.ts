@@ -1,5 +1,7 @@
 import { addDays, filterByDateRange } from '@muster/core/lib/dates';
 import { createSampleMetric } from '@muster/dev/sample-metrics';
+import { putRecords } from '@muster/server/sync/records';
+import { runUserWrite } from '@muster/server/sync/user-write';
 import { createAthlete, getToday } from '@muster/test/athlete';
 import { test as phoneTest } from '@muster/test/phone-test';
 import { createVendorAccount, linkVendor } from '@muster/test/vendors';
@@ -24,10 +26,10 @@ function createFakeSource(source: string) {
   return { source, metrics, status, pull, connect: status, disconnect: async () => {} };
 }
 
-function buildPhoneOptions(healthSource, ports = {}) {
+function buildPhoneOptions(healthSource) {
   return {
     features: [devicesFeature],
-    ports: { createHealthSources: () => [healthSource], ...ports },
+    ports: { createHealthSources: () => [healthSource] },
   };
 }
 
@@ -180,11 +182,18 @@ describe('a phone health store', () => {
 });
 
 describe('a vendor', () => {
-  const laterClock = { getCurrentTime: () => new Date(Date.now() + THREE_HOURS_MS) };
+  /** Moves the link's last sync back, because moving the phone's clock on could cross midnight. */
+  async function linkThreeHoursAgo(server, athlete, account) {
+    await linkVendor(server, athlete, 'whoop', account);
+    const lastSyncAt = new Date(Date.now() - THREE_HOURS_MS).toISOString();
+    await runUserWrite(server.db, athlete.id, (write) =>
+      putRecords(write, 'deviceLinks', [{ source: 'whoop', status: 'connected', lastSyncAt }]),
+    );
+  }
 
   async function countPullsOverTwoReturns(openPhone) {
     const whoop = createFakeSource('whoop');
-    const phone = await openPhone(buildPhoneOptions(whoop, laterClock));
+    const phone = await openPhone(buildPhoneOptions(whoop));
     for (let index = 0; index < 2; index += 1) {
       phone.emit('foreground');
       await phone.synchronize();
@@ -196,13 +205,13 @@ describe('a vendor', () => {
   test('is asked once when last night has not arrived', async ({ server, athlete, openPhone }) => {
     const account = createVendorAccount('whoop');
     account.sleeps.pop();
-    await linkVendor(server, athlete, 'whoop', account);
+    await linkThreeHoursAgo(server, athlete, account);
 
     expect(await countPullsOverTwoReturns(openPhone)).toBe(1);
   });
 
   test('is not asked when last night has arrived', async ({ server, athlete, openPhone }) => {
-    await linkVendor(server, athlete, 'whoop');
+    await linkThreeHoursAgo(server, athlete, createVendorAccount('whoop'));
 
     expect(await countPullsOverTwoReturns(openPhone)).toBe(0);
   });
