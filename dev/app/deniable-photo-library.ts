@@ -1,16 +1,9 @@
 import type { PhotoLibrary } from '@muster/mobile/ports/chat';
-import type { KeyValueStorage } from '@muster/mobile/ports/platform';
+import { isPermissionDenied } from './simulated-permissions';
 
-/** Store `denied` here to simulate a refusal, which a browser's picker never gives. */
-const PERMISSION_KEY = 'muster.dev.photo-permission';
-
-export function createDeniablePhotoLibrary(
-  library: PhotoLibrary,
-  storage: KeyValueStorage,
-): PhotoLibrary {
+export function createDeniablePhotoLibrary(library: PhotoLibrary): PhotoLibrary {
   return {
     ...library,
-    pickPhoto: async () =>
-      (await storage.getItem(PERMISSION_KEY)) === 'denied' ? 'denied' : library.pickPhoto(),
+    pickPhoto: async () => ((await isPermissionDenied('photos')) ? 'denied' : library.pickPhoto()),
   };
 }

@@ -6,15 +6,17 @@ import { createDeniablePhotoLibrary } from './deniable-photo-library';
 import { localBilling } from './local-billing';
 import { createNotificationPush } from './notification-push';
 import { createSeededAppleHealth } from './seeded-apple-health';
+import { openSimulatedSettings } from './simulated-permissions';
 import { createToastPush } from './toast-push';
 
-const { storage, photoLibrary } = commonAdapters;
+const { storage, photoLibrary, openAppSettings = openSimulatedSettings } = commonAdapters;
 
 startApp({
   ...commonAdapters,
   billing: localBilling,
   push: Platform.OS === 'web' ? createToastPush() : createNotificationPush(),
-  photoLibrary: createDeniablePhotoLibrary(photoLibrary, storage),
+  photoLibrary: createDeniablePhotoLibrary(photoLibrary),
+  openAppSettings,
   createHealthSources: (api) => [...createVendorSources(api), createSeededAppleHealth(storage)],
   crashReporter: { recordError: (error) => console.error(error) },
 });

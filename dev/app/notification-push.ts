@@ -1,7 +1,12 @@
 import type { LocalNotice, Push } from '@muster/mobile/ports/push';
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 const CHANNEL_ID = 'muster';
+const ANDROID_12_API_LEVEL = 31;
+/** From Android 12, a notice is inexact without this permission. Android 14 denies it by default. */
+const NEEDS_EXACT_ALARM_PERMISSION =
+  Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
 
 function mapTrigger({ trigger }: LocalNotice): Notifications.NotificationTriggerInput {
   const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
@@ -62,6 +67,10 @@ const notificationPush: Push = {
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+
+  openExactAlarmSettings: NEEDS_EXACT_ALARM_PERMISSION
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : undefined,
 };
 
 /** Local notices on a phone. Nothing is sent through a push service. */

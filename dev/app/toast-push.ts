@@ -1,6 +1,7 @@
 import type { LocalNotice, Push } from '@muster/mobile/ports/push';
 import dayjs from 'dayjs';
 import Toast from 'react-native-toast-message';
+import { isPermissionDenied } from './simulated-permissions';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -38,7 +39,7 @@ export function createToastPush(): Push {
   }
 
   return {
-    register: async () => 'granted',
+    register: async () => ((await isPermissionDenied('notifications')) ? 'denied' : 'granted'),
     async unregister() {
       for (const timeoutId of timeoutIdsByNoticeId.values()) clearTimeout(timeoutId);
       Toast.hide();

@@ -8,13 +8,14 @@ import {
   notificationSliceDefinition,
 } from '@muster/mobile/features/account/notification-slice';
 import { sendMessage, sendOutboxEntry } from '@muster/mobile/features/chat/actions/message-actions';
+import { openDirectRoom } from '@muster/mobile/features/chat/actions/room-actions';
 import {
   ensureThreadLoaded,
   openThread,
 } from '@muster/mobile/features/chat/actions/thread-actions';
 import { refreshRooms } from '@muster/mobile/features/chat/actions/updates';
 import { chatFeature } from '@muster/mobile/features/chat/feature';
-import { selectUnreadCount } from '@muster/mobile/features/chat/selectors';
+import { selectDirectRooms, selectUnreadCount } from '@muster/mobile/features/chat/selectors';
 import {
   selectOutboxEntries,
   selectSendAttempt,
@@ -24,6 +25,7 @@ import { selectIsConnected } from '@muster/mobile/features/chat/state/status-sli
 import { selectThreadView } from '@muster/mobile/features/chat/state/threads-slice';
 import { readCredentials, writeCredentials } from '@muster/mobile/session/credentials';
 import { selectServerUser } from '@muster/mobile/sync/status-slice';
+import { setRole } from '@muster/server/accounts/roles';
 import { deleteMessage, setMessagePinned } from '@muster/server/chat/moderation';
 import { eq } from 'drizzle-orm';
 import { describe, expect, vi } from 'vitest';
@@ -81,9 +83,9 @@ function setOnline(phone, faults, isOnline) {
   phone.emit(isOnline ? 'online' : 'offline');
 }
 
-function createEntry(team, photo = null) {
+function createEntry(room, photo = null) {
   const photoId = photo ? randomUUID() : undefined;
-  return { message: { id: randomUUID(), roomId: team.id, text: 'Hello', photoId }, photo };
+  return { message: { id: randomUUID(), roomId: room.id, text: 'Hello', photoId }, photo };
 }
 
 function countStoredMessages(server, team) {
@@ -128,6 +130,16 @@ describe('sending', () => {
 
     expect(phone.select(selectOutboxEntries)).toEqual([entry]);
     expect(await countStoredMessages(server, team)).toBe(0);
+  });
+
+  test('a conversation whose only message is unsent is listed', async ({ phone, team, faults }) => {
+    const room = await phone.dispatch(openDirectRoom(team.coach.id));
+    expect(phone.select(selectDirectRooms)).toEqual([]);
+    setOnline(phone, faults, false);
+
+    await phone.dispatch(sendMessage(createEntry(room)));
+
+    expect(phone.select(selectDirectRooms)).toMatchObject([{ id: room.id }]);
   });
 
   const photo = { uri: 'file:///photo.jpg', widthPx: 64, heightPx: 48 };
@@ -271,6 +283,14 @@ describe('session', () => {
     await pollState(phone, selectIsConnected).toBe(true);
 
     expect(fetchSpy.mock.calls.filter(([url]) => url.endsWith('/auth/refresh'))).toHaveLength(1);
+  });
+
+  test('a newly appointed coach gets the join code', async ({ server, athlete, phone, team }) => {
+    await setRole(server.db, athlete.email, 'coach');
+
+    await phone.synchronize();
+
+    await pollState(phone, selectRooms).toMatchObject([{ joinCode: team.joinCode }]);
   });
 
   test('a lapse reported by the socket shows the paywall', async ({

@@ -33,3 +33,13 @@ test('a screen that throws is reported, and there is a way back', async ({
   await expect(getHeading(page, 'Today')).toBeVisible();
   expect(await page.evaluate(() => window.reportedErrors)).toContain('Injected render failure');
 });
+
+test('an unknown link offers the way to Today', async ({ page, server, athlete }) => {
+  await openApp(page, server, athlete, '/unknown');
+  await expect(page.getByText('Nothing here')).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, 'Go to Today').click();
+
+  await expect(getHeading(page, 'Today')).toBeVisible();
+});

@@ -6,8 +6,10 @@ import { endSubscription } from '../../support/accounts';
 import { createAthlete, seedTraining } from '../../support/athlete';
 import { getButton, openApp, setAirplaneMode } from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
+import { getToggle } from '../../support/devices';
 import { fetchLogs, finishWorkout, openPlayer } from '../../support/player';
 import { createLogVersion } from '../../support/records';
+import { linkVendor } from '../../support/vendors';
 import { getHeading, openRow } from './locators';
 
 test.describe('a lapsed subscriber', () => {
@@ -101,6 +103,22 @@ test.describe('a workout that is open when the subscription lapses', () => {
   });
 });
 
+test('a lapsed subscriber can reach a connected wearable to disconnect it', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await linkVendor(server, athlete, 'garmin');
+  await endSubscription(server, athlete);
+  await openApp(page, server, athlete, '/profile');
+
+  await openRow(page, 'Devices');
+  await getToggle(page, 'Garmin').click();
+  await getButton(page, 'Disconnect and keep data').click();
+
+  await expect(getToggle(page, 'Garmin')).not.toBeChecked();
+});
+
 test('past the offline grace, the app locks until it has connected once', async ({
   page,
   server,
@@ -114,6 +132,7 @@ test('past the offline grace, the app locks until it has connected once', async 
   await page.clock.setSystemTime(dayjs().add(40, 'day').toDate());
   await page.reload();
   await expect(getHeading(page, 'Time to check in')).toBeVisible();
+  await expect(getButton(page, /^(Check now|Subscribe)$/)).toHaveText('Check now');
   await expectAccessible(page);
 
   await setAirplaneMode(page, false);

@@ -51,6 +51,19 @@ test.describe('Profile', () => {
     await expectAccessible(page);
   });
 
+  test('warns of blocked notifications until the settings allow them', async ({ page }) => {
+    const warning = page.getByText('Your phone blocks notifications');
+    await page.evaluate(() => localStorage.setItem('muster.dev.notification-permission', 'denied'));
+    await openRow(page, 'Notifications');
+    await expect(warning).toBeVisible();
+    await expectAccessible(page);
+
+    await getButton(page, 'Open settings').click();
+    await getButton(page, 'Allow everything').click();
+
+    await expect(warning).toBeHidden();
+  });
+
   test('changes the password', async ({ page, server, athlete }) => {
     await openRow(page, 'Change password');
     await getField(page, 'Current password').fill(athlete.password);

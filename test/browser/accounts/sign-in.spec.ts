@@ -57,6 +57,7 @@ test.describe('signed out', () => {
   test('a code sent by SMTP resets the password', async ({ page, server, athlete }) => {
     await getField(page, 'E-mail').fill(athlete.email);
     await getButton(page, 'Forgot password?').click();
+    await expectAccessible(page);
     await getButton(page, 'Send code').click();
 
     await getField(page, 'Code').fill(await takeMailedCode(server, athlete.email));

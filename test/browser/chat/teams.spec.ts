@@ -1,8 +1,9 @@
 import { seedTestLogins } from '@muster/dev/server/seed';
 import { seedTeam } from '@muster/dev/server/seed-team';
+import { setRole } from '@muster/server/accounts/roles';
 import { expectAccessible } from '../../support/accessibility';
 import { createAthlete, getToday } from '../../support/athlete';
-import { getButton, openApp } from '../../support/browser';
+import { getButton, openApp, openTab } from '../../support/browser';
 import { expect, getMessage, test, typeAndSend } from '../../support/chat-browser-test';
 
 async function submitJoinCode(page, joinCode) {
@@ -30,6 +31,7 @@ test('an athlete without a team joins the seeded one by its code', async ({
   const joinCode = await seedTeam(server.db);
   await openApp(page, server, athlete, '/chat');
   await expect(page.getByText('Ask your coach for your team’s join code')).toBeVisible();
+  await expectAccessible(page);
   await submitJoinCode(page, joinCode);
 
   await expect(getMessage(page, 'What ruck weight should we carry this week?')).toBeVisible();
@@ -43,8 +45,15 @@ test('a wrong join code is explained', async ({ page, server, athlete }) => {
   await expectAccessible(page);
 });
 
-test('a coach creates a team and revokes its join code', async ({ page, server, athlete }) => {
-  await openApp(page, server, await createAthlete(server, { role: 'coach' }), '/chat');
+test('a newly appointed coach creates a team and revokes its join code', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await openApp(page, server, athlete);
+  await page.waitForLoadState('networkidle');
+  await setRole(server.db, athlete.email, 'coach');
+  await openTab(page, 'Chat');
   await getButton(page, 'Create a team').click();
   await page.getByRole('textbox', { name: 'Team name' }).fill('Hill Crew');
   await expectAccessible(page);
@@ -52,6 +61,7 @@ test('a coach creates a team and revokes its join code', async ({ page, server, 
   const joinCode = await page.getByTestId('join-code').innerText();
   await expectAccessible(page);
   await getButton(page, 'Revoke code').click();
+  await expectAccessible(page);
   await getButton(page, 'Revoke').click();
 
   await expect(getButton(page, 'Make a new code')).toBeVisible();
@@ -76,6 +86,7 @@ test('an athlete leaves a team', async ({ page, server, athlete, team }) => {
   await openApp(page, server, athlete, `/chat/${team.id}`);
   await getButton(page, 'Team details').click();
   await getButton(page, 'Leave team').click();
+  await expectAccessible(page);
   await getButton(page, 'Leave').click();
 
   await expect(page.getByText('No team yet')).toBeVisible();

@@ -64,6 +64,7 @@ test('an outing is not saved without an RPE', async ({ page }) => {
 
 test('a hidden outing stays hidden after a restart', async ({ page }) => {
   await getButton(page, /^Hide: Hike/).click();
+  await expectAccessible(page);
   const savePromise = page.waitForResponse('**/activity-dismissals');
   await getButton(page, 'Hide it').click();
   await savePromise;

@@ -43,6 +43,7 @@ test('a vendor that the server is not set up for says so', async ({ page }) => {
 
     await expect(page.getByTestId('source-whoop')).toContainText(/Unavailable.*not set up/);
     await expect(getToggle(page, 'WHOOP')).toBeDisabled();
+    await expectAccessible(page);
   } finally {
     await page.goto('about:blank');
     await server.stop();
@@ -82,9 +83,13 @@ test("disconnecting can delete the source's data", async ({ page, server, athlet
   await expect(page.getByRole('img', { name: 'Readiness unknown' })).toBeVisible();
 });
 
-test('a revoked link asks on Today to reconnect', async ({ page, server, athlete }) => {
+async function linkAndRevokeWhoop(server, athlete) {
   server.vendorStandIns.whoop.oauth.revokeTokens(await linkVendor(server, athlete, 'whoop'));
   await athlete.request('POST', '/device-links/whoop/pulls', { since: getToday() });
+}
+
+test('a revoked link asks on Today to reconnect', async ({ page, server, athlete }) => {
+  await linkAndRevokeWhoop(server, athlete);
   await openApp(page, server, athlete);
 
   const popupPromise = page.waitForEvent('popup');
@@ -105,14 +110,16 @@ test('Apple Health gives a score without signal', async ({ page, server, athlete
   await expect(page.getByRole('img', SCORE_RING)).toBeVisible();
 });
 
-test('a denial shows a banner on Today until it is dismissed', async ({
+test('a denial shows on Today, beside another problem, until it is dismissed', async ({
   page,
   server,
   athlete,
 }) => {
+  await linkAndRevokeWhoop(server, athlete);
   await openApp(page, server, athlete, '/devices');
   await connectAppleHealth(page, 'Deny');
   await getButton(page, 'Back').click();
+  await expect(page.getByText('Reconnect WHOOP')).toBeVisible();
   await expect(page.getByText('Apple Health access denied')).toBeVisible();
   await expect(getButton(page, 'Open settings: Apple Health')).toBeVisible();
   await expectAccessible(page);

@@ -23,6 +23,7 @@ test('a refused file names its row', async ({ page }) => {
   await expect(page.getByRole('alert')).toContainText(
     'Row 23: “sixty” under “hrv” is not a number.',
   );
+  await expectAccessible(page);
 });
 
 test('a file over the limit is refused on the phone', async ({ page }) => {

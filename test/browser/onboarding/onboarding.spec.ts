@@ -26,10 +26,14 @@ test('onboarding saves the profile and ends on the first workout of the chosen p
     });
 });
 
-test('onboarding does not continue past a missing field', async ({ page, server }) => {
+test('a missing field shows an error until it is filled in', async ({ page, server }) => {
   await openApp(page, server, await createAthlete(server, { goal: null }));
 
+  const error = page.getByText('Enter the year you were born, such as 1994.');
   await getButton(page, 'Continue').click();
+  await expect(error).toBeVisible();
 
-  await expect(page.getByText('Enter the year you were born, such as 1994.')).toBeVisible();
+  await page.getByLabel('Birth year').fill('1994');
+
+  await expect(error).toBeHidden();
 });

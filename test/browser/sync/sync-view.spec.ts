@@ -30,6 +30,9 @@ test('a refused change is flagged on Today, with its reason and a retry', async 
 
   await getButton(page, /^A change could not be synced/).click();
   await expect(page.getByRole('alert')).toHaveText(error.message);
+  await getButton(page, 'Discard').click();
+  await expectAccessible(page);
+  await getButton(page, 'Cancel').click();
   await getButton(page, 'Retry').click();
 
   await expect(page.getByText('Nothing is waiting')).toBeVisible();

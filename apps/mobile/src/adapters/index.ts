@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ports } from '../ports';
 import { getApiUrl } from './api-url';
+import { openAppSettings } from './app-settings';
 import { authorizeWithApple } from './apple-authorization';
 import { registerBackgroundSync } from './background-task';
 import { openChatSocket } from './chat-socket';
@@ -28,6 +29,7 @@ export const commonAdapters = {
   workoutFeedback,
   authorizeWithApple,
   registerBackgroundSync,
+  openAppSettings,
   openChatSocket,
   pickFile,
   shareText,

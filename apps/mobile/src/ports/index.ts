@@ -23,6 +23,8 @@ export interface Ports extends PlatformPorts {
   authorizeWithApple: (authorizationUrl: string) => Promise<AppleCredentials | null>;
   /** Asks the operating system to run `task` periodically while the app is closed. */
   registerBackgroundSync: (task: () => Promise<boolean>) => Promise<void>;
+  /** Opens the app's page in the system settings. Absent in a browser. */
+  openAppSettings?: () => Promise<void>;
   openChatSocket: (url: string, handlers: ChatSocketHandlers) => ChatSocket;
   /** Resolves to null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;

@@ -20,4 +20,6 @@ export interface Push {
   onMessage(handler: (notice: Pick<LocalNotice, 'id' | 'href'>) => void): () => void;
   schedule(notice: LocalNotice): Promise<void>;
   cancel(id: string): Promise<void>;
+  /** Present where the system delays notices until the user allows exact alarms. */
+  openExactAlarmSettings?: () => Promise<void>;
 }

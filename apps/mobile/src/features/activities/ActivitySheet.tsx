@@ -21,10 +21,10 @@ import { NumberField } from '../../components/ui/NumberField';
 import { OptionCard } from '../../components/ui/OptionCard';
 import { RecordSheet } from '../../components/ui/RecordSheet';
 import { Text } from '../../components/ui/Text';
-import { showToast } from '../../components/ui/ToastHost';
 import { useField } from '../../hooks/use-field';
+import { useSave } from '../../hooks/use-save';
 import { usePorts } from '../../session/context';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { selectUnits } from '../../sync/selectors';
 import { selectDailyWorkout } from '../daily-workout/selectors';
 import { saveLogWithBenchmark } from '../history/log-actions';
@@ -56,7 +56,7 @@ function OutingSummary({ outing }: { outing: Outing }) {
 }
 
 export function ActivitySheet({ outing, onClose }: { outing: Outing; onClose: () => void }) {
-  const dispatch = useAppDispatch();
+  const saveAndClose = useSave(onClose);
   const [logId] = useState(usePorts().createUuid);
   const units = useAppSelector(selectUnits);
   const planned = getPlannedOption(outing, useAppSelector(selectDailyWorkout));
@@ -78,13 +78,12 @@ export function ActivitySheet({ outing, onClose }: { outing: Outing; onClose: ()
     pack.onChange((isPlannedWorkout && planned?.step.packKg) || null);
   }
 
-  async function saveEntry(entry: ActivityEntry) {
+  function saveEntry(entry: ActivityEntry) {
     const content =
       planned && entry.isPlannedWorkout
         ? buildPlannedActivityLog(outing, entry, planned.fields)
         : buildActivityLog(outing, entry);
-    if (await dispatch(saveLogWithBenchmark(logId, content))) showToast(`${content.title} logged`);
-    onClose();
+    return saveAndClose(saveLogWithBenchmark(logId, content), `${content.title} logged`);
   }
 
   return (

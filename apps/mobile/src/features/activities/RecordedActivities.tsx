@@ -13,9 +13,9 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Row } from '../../components/ui/Row';
 import { selectToday } from '../../store/app-slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectDraft } from '../../sync/queue-slice';
 import { selectUnits } from '../../sync/selectors';
 import { saveRecords } from '../../sync/writes';
+import { selectHasDraft } from '../workout/selectors';
 import { ActivitySheet } from './ActivitySheet';
 import { selectUnloggedOutings } from './selectors';
 
@@ -76,7 +76,7 @@ function OutingRow({ outing }: { outing: Outing }) {
 export function RecordedActivities() {
   const outings = useAppSelector(selectUnloggedOutings);
   // The watch may be recording the open workout, whose own log will then cover the activity.
-  const isWorkoutOpen = useAppSelector((state) => selectDraft(state) !== null);
+  const isWorkoutOpen = useAppSelector(selectHasDraft);
   if (outings.length === 0 || isWorkoutOpen) return null;
 
   const overflowCount = outings.length - MAX_VISIBLE_COUNT;

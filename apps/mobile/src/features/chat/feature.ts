@@ -24,6 +24,10 @@ function selectIsSubscribed(state: RootState): boolean {
   return selectServerUser(state)?.subscriptionActive ?? false;
 }
 
+function hasRoleChanged(state: RootState, previousState: RootState): boolean {
+  return selectServerUser(state)?.role !== selectServerUser(previousState)?.role;
+}
+
 function startConnection({ dispatch, getState, startListening, services }: FeatureContext) {
   const connection = createChatConnection(services, {
     isEnabled: () => selectIsSubscribed(getState()),
@@ -58,6 +62,12 @@ function startConnection({ dispatch, getState, startListening, services }: Featu
       // The socket may have died in the background, which the heartbeat takes seconds to detect.
       if (selectIsConnected(getState())) void handleEvent({ type: 'refresh' });
     },
+  });
+  // Only a coach's rooms include their join codes.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsConnected(state) && hasRoleChanged(state, previousState),
+    effect: () => handleEvent({ type: 'refresh' }),
   });
 }
 

@@ -1,26 +1,26 @@
 import { isVendor } from '@muster/core/wearables/device-link';
+import type { HealthSource } from '@muster/core/wearables/health-source';
 import { router } from 'expo-router';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { disconnectSource } from './link-actions';
 import { RepairRow } from './RepairRow';
-import { selectBrokenLink } from './selectors';
+import { selectLinkProblem } from './selectors';
 import { describeLinkProblem } from './source-descriptions';
 import { useHealthSources } from './use-health-sources';
 
-export function DeviceBanner() {
+function LinkProblemNotice({ healthSource }: { healthSource: HealthSource }) {
+  const { source } = healthSource;
   const dispatch = useAppDispatch();
-  const link = useAppSelector(selectBrokenLink);
-  const healthSource = useHealthSources().find(({ source }) => source === link?.source);
-  if (!healthSource || !link || link.status === 'connected') return null;
+  const status = useAppSelector((state) => selectLinkProblem(state, source));
+  if (!status) return null;
 
-  const { source, status } = link;
   // The athlete may have meant the refusal, and its toggle on Devices is off already.
   const isDismissible = status === 'denied' && !isVendor(source);
   return (
     <Notice tone="amber" {...describeLinkProblem(source, status)}>
-      <RepairRow key={source} healthSource={healthSource} status={status}>
+      <RepairRow healthSource={healthSource} status={status}>
         {isDismissible ? (
           <Button
             variant="plain"
@@ -33,4 +33,11 @@ export function DeviceBanner() {
       </RepairRow>
     </Notice>
   );
+}
+
+/** One notice for each source that needs repair. */
+export function DeviceBanner() {
+  return useHealthSources().map((healthSource) => (
+    <LinkProblemNotice key={healthSource.source} healthSource={healthSource} />
+  ));
 }

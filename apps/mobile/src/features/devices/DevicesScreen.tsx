@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectUser } from '../../sync/selectors';
+import { selectHasAccess } from '../account/selectors';
 import { SourceList } from './SourceList';
 
 function ManualSources() {
@@ -38,11 +38,11 @@ function ManualSources() {
 
 /** Open to a lapsed subscriber, who must still be able to disconnect. */
 export function DevicesScreen() {
-  const { subscriptionActive } = useAppSelector(selectUser);
+  const hasAccess = useAppSelector(selectHasAccess);
   return (
     <Screen eyebrow="Profile" title="Devices" onBack={goBack}>
       <SourceList />
-      {subscriptionActive ? <ManualSources /> : null}
+      {hasAccess ? <ManualSources /> : null}
       <Text variant="small" color="muted">
         When two sources report the same day, your dedicated wearable comes first. Muster never
         stores your location.

@@ -26,6 +26,9 @@ export function DisconnectSheet({ healthSource, onClose }: DisconnectSheetProps)
       <Text color="muted">
         {`Muster will stop reading from ${name}. Deleting its nights and activities changes your past scores and cannot be undone. Workouts you logged stay either way.`}
       </Text>
+      {healthSource.source === 'garmin' ? (
+        <Notice tone="amber" message="Garmin may not send deleted days again if you reconnect." />
+      ) : null}
       <Notice tone="red" message={keepData.errorMessage ?? deleteData.errorMessage} />
       <Button
         label="Disconnect and keep data"

@@ -38,7 +38,6 @@ const STATUS_BADGES: Record<LinkStatus | 'unavailable', BadgeProps> = {
 };
 
 function selectSubtitle(state: RootState, source: LinkableSource): string {
-  if (selectIsUnavailable(state, source)) return SOURCE_DESCRIPTIONS[source].unavailableMessage;
   const link = selectLink(state, source);
   if (!link) return SOURCE_DESCRIPTIONS[source].summary;
   if (selectIsSyncing(state, source)) return 'Syncing…';
@@ -110,6 +109,9 @@ export function SourceCard({ healthSource }: { healthSource: HealthSource }) {
           />
         }
       />
+      {isUnavailable ? (
+        <Text color="muted">{SOURCE_DESCRIPTIONS[source].unavailableMessage}</Text>
+      ) : null}
       {link && !isUnavailable ? <LinkDetails healthSource={healthSource} link={link} /> : null}
       <Notice tone="red" message={connect.errorMessage} />
       {isDisconnecting ? (

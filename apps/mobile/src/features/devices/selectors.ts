@@ -1,6 +1,6 @@
 import type { Source } from '@muster/core/readiness/metric';
 import { hasRecoveryData } from '@muster/core/readiness/score';
-import type { DeviceLink } from '@muster/core/wearables/device-link';
+import type { BrokenLinkStatus, DeviceLink } from '@muster/core/wearables/device-link';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../../store/app-slice';
 import type { RootState } from '../../store/types';
@@ -12,6 +12,10 @@ const selectLinks = createSelector(
   [createRecordsSelector('deviceLinks'), selectPhoneLinks],
   (vendorLinks, phoneLinks) => [...vendorLinks, ...Object.values(phoneLinks)],
 );
+
+export function selectHasLinks(state: RootState): boolean {
+  return selectLinks(state).length > 0;
+}
 
 export function selectLink(state: RootState, source: Source): DeviceLink | undefined {
   return selectLinks(state).find((link) => link.source === source);
@@ -33,9 +37,9 @@ export function selectHasLastNight(state: RootState, source: Source): boolean {
   );
 }
 
-/** The link that Today warns about. A failed sync matters there only while last night is missing. */
-export function selectBrokenLink(state: RootState): DeviceLink | undefined {
-  return selectLinks(state).find(({ source, status }) =>
-    status === 'error' ? !selectHasLastNight(state, source) : status !== 'connected',
-  );
+/** The problem that Today warns about. A failed sync counts only while last night is missing. */
+export function selectLinkProblem(state: RootState, source: Source): BrokenLinkStatus | null {
+  const status = selectLink(state, source)?.status;
+  if (status === undefined || status === 'connected') return null;
+  return status === 'error' && selectHasLastNight(state, source) ? null : status;
 }

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { profileSchema, type Profile } from '@muster/core/accounts/user';
 import { rankPrograms, suggestWeekdays } from '@muster/core/catalogue/recommendation';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { ActionButton } from '../../components/ui/ActionButton';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Notice } from '../../components/ui/Notice';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -19,6 +19,7 @@ import { SourceList } from '../devices/SourceList';
 import { selectProgramSummaries } from '../programs/catalogue-slice';
 import { startProgram } from '../programs/enrollment-actions';
 import { ProgramStep } from './ProgramStep';
+import { useBackKey } from './use-back-key';
 
 const STEPS = [
   {
@@ -37,7 +38,7 @@ export function OnboardingScreen() {
   const { units, displayName } = useAppSelector(selectUser);
   const [stepIndex, setStepIndex] = useState(0);
   const [chosenProgramId, setChosenProgramId] = useState<string>();
-  const { control, trigger, getValues } = useForm<Profile>({
+  const { control, trigger, getValues, subscribe, formState } = useForm<Profile>({
     resolver: zodResolver(profileSchema),
     defaultValues: { units, displayName },
   });
@@ -47,6 +48,15 @@ export function OnboardingScreen() {
   const program = programs.find(({ id }) => id === chosenProgramId) ?? programs[0];
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
+  const hasErrors = step.fields.some((name) => name in formState.errors);
+  const showPreviousStep = stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined;
+  useBackKey(showPreviousStep);
+
+  // The form revalidates an edited field only after a submission, and a step is not one.
+  useEffect(() => {
+    if (!hasErrors) return undefined;
+    return subscribe({ formState: { values: true }, callback: () => void trigger(step.fields) });
+  }, [hasErrors, step, subscribe, trigger]);
 
   async function finishOnboarding() {
     if (program) {
@@ -67,18 +77,25 @@ export function OnboardingScreen() {
       key={step.name}
       eyebrow={`Step ${stepIndex + 1} of ${STEPS.length}`}
       title={step.title}
-      onBack={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+      onBack={showPreviousStep}
       action={
         stepIndex === 0 ? (
           <Button variant="plain" label="Sign out" onPress={() => void endSession('signed_out')} />
         ) : null
       }
       footer={
-        <Button
-          variant="primary"
-          label={isLastStep ? 'Go to Today' : 'Continue'}
-          onPress={advance.run}
-        />
+        <>
+          {hasErrors ? (
+            <Text variant="small" color="redText" align="center">
+              Check the fields marked in red.
+            </Text>
+          ) : null}
+          <ActionButton
+            variant="primary"
+            label={isLastStep ? 'Go to Today' : 'Continue'}
+            action={advance}
+          />
+        </>
       }
     >
       <ProgressBar fraction={(stepIndex + 1) / STEPS.length} color="accent" />
@@ -104,7 +121,6 @@ export function OnboardingScreen() {
           <SourceList />
         </>
       ) : null}
-      <Notice tone="red" message={advance.errorMessage} />
     </Screen>
   );
 }

@@ -41,7 +41,13 @@ function LocalDataGate() {
   const { synchronize } = useServices();
   const hasLocalData = useAppSelector(selectHasLocalData);
   const failure = useAppSelector(selectSyncFailure);
-  if (hasLocalData) return <SessionStack />;
+  if (hasLocalData) {
+    return (
+      <StatusBannerContext value={<StatusBanner />}>
+        <SessionStack />
+      </StatusBannerContext>
+    );
+  }
 
   return (
     <Screen title="Muster">
@@ -61,9 +67,7 @@ export function SessionLayout() {
   return (
     <Provider store={store}>
       <ServicesContext value={services}>
-        <StatusBannerContext value={<StatusBanner />}>
-          <LocalDataGate />
-        </StatusBannerContext>
+        <LocalDataGate />
       </ServicesContext>
     </Provider>
   );

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Badge } from '../../components/ui/Badge';
@@ -8,9 +7,11 @@ import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { Row } from '../../components/ui/Row';
-import { useAppDispatch } from '../../store/hooks';
+import { selectToday } from '../../store/app-slice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { QueueEntry } from '../../sync/queue-entry';
 import { discardEntry, retryEntry } from '../../sync/rejections';
+import { formatSyncTime } from '../devices/source-descriptions';
 import { describeWrite } from './describe-write';
 
 function RejectionActions({ entry: { id, write, rejection } }: { entry: QueueEntry }) {
@@ -41,17 +42,18 @@ function RejectionActions({ entry: { id, write, rejection } }: { entry: QueueEnt
 }
 
 export function QueueEntryCard({ entry }: { entry: QueueEntry }) {
+  const today = useAppSelector(selectToday);
   const isRejected = entry.rejection !== null;
   return (
     <Card>
       <ListRow
         title={describeWrite(entry.write)}
-        subtitle={`Saved ${dayjs(entry.queuedAt).format('D MMM, HH:mm')}`}
+        subtitle={`Saved ${formatSyncTime(entry.queuedAt, today)}`}
         trailing={
           isRejected ? (
-            <Badge label="refused" tone="red" />
+            <Badge label="not accepted" tone="red" />
           ) : (
-            <Badge label="pending sync" tone="amber" />
+            <Badge label="pending sync" tone="info" />
           )
         }
       />

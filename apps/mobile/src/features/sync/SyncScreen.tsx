@@ -1,22 +1,25 @@
 import { formatCount } from '@muster/core/lib/text';
-import dayjs from 'dayjs';
-import { FlatList } from 'react-native';
 import { goBack } from '../../components/navigation';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Column } from '../../components/ui/Column';
+import { List } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
-import { Screen, screenContentStyle } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAsyncAction } from '../../hooks/use-async-action';
 import { useServices } from '../../session/context';
+import { selectToday } from '../../store/app-slice';
 import { useAppSelector } from '../../store/hooks';
 import { selectQueueEntries } from '../../sync/queue-slice';
 import { selectLogs } from '../../sync/selectors';
 import { selectLastSyncAt, selectSyncFailure, type SyncFailure } from '../../sync/status-slice';
+import { formatSyncTime } from '../devices/source-descriptions';
 import { LogRow } from '../history/LogRow';
 import { QueueEntryCard } from './QueueEntryCard';
 import { selectIsClockWrong } from './selectors';
+
+const ENTRIES_PER_SCREEN = 6;
 
 const FAILURE_MESSAGES: Record<SyncFailure, string> = {
   unreachable:
@@ -27,6 +30,7 @@ const FAILURE_MESSAGES: Record<SyncFailure, string> = {
 function SyncOverview({ entryCount }: { entryCount: number }) {
   const synchronize = useAsyncAction(useServices().synchronize);
   const failure = useAppSelector(selectSyncFailure);
+  const today = useAppSelector(selectToday);
   const lastSyncAt = useAppSelector(selectLastSyncAt);
   const isClockWrong = useAppSelector(selectIsClockWrong);
   const conflicts = useAppSelector(selectLogs).filter((log) => log.syncState === 'conflict');
@@ -39,9 +43,7 @@ function SyncOverview({ entryCount }: { entryCount: number }) {
             {entryCount > 0 ? `${formatCount(entryCount, 'change')} waiting` : 'Nothing is waiting'}
           </Text>
           <Text color="muted">
-            {lastSyncAt
-              ? `Last synced ${dayjs(lastSyncAt).format('D MMM, HH:mm')}`
-              : 'Not synced yet'}
+            {lastSyncAt ? `Last synced ${formatSyncTime(lastSyncAt, today)}` : 'Not synced yet'}
           </Text>
         </Column>
         <Notice tone="amber" message={failure && FAILURE_MESSAGES[failure]} />
@@ -74,10 +76,10 @@ export function SyncScreen() {
   const entries = useAppSelector(selectQueueEntries);
   return (
     <Screen eyebrow="Profile" title="Sync" onBack={goBack} isScrollable={false}>
-      <FlatList
+      <List
         tabIndex={0}
         data={entries}
-        contentContainerStyle={screenContentStyle}
+        initialNumToRender={ENTRIES_PER_SCREEN}
         ListHeaderComponent={<SyncOverview entryCount={entries.length} />}
         renderItem={({ item }) => <QueueEntryCard entry={item} />}
       />

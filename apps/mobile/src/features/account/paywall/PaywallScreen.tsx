@@ -33,10 +33,10 @@ const TEXTS_BY_STATUS = {
 };
 
 const BENEFITS = [
-  { icon: 'pulse', text: 'A readiness score every morning' },
-  { icon: 'barbell', text: 'Programs that adjust to your recovery' },
-  { icon: 'cloud-offline', text: 'Workouts and logging with no signal' },
-  { icon: 'people', text: 'Meal plans, progress and team chat' },
+  { icon: 'pulse', text: 'A readiness score each morning' },
+  { icon: 'barbell', text: 'Training that fits your recovery' },
+  { icon: 'cloud-offline', text: 'Workout logs with no signal' },
+  { icon: 'people', text: 'Meals, progress and team chat' },
 ] as const;
 
 function BenefitsCard() {
@@ -52,9 +52,22 @@ function BenefitsCard() {
   );
 }
 
-export function PaywallScreen() {
+function PurchaseOptions() {
   const { billing } = usePorts();
   const { email } = useAppSelector(selectUser);
+  return billing ? (
+    <PlanPicker billing={billing} />
+  ) : (
+    <Notice
+      tone="accent"
+      title="Ask your team’s administrator"
+      message={`They grant access to Muster. Give them your address, ${email}, then tap Restore.`}
+    />
+  );
+}
+
+export function PaywallScreen() {
+  const { billing } = usePorts();
   const status = useAppSelector(selectAccessStatus);
   const hasOpenWorkout = useAppSelector(selectHasDraft);
   if (status === 'active') return null;
@@ -79,18 +92,19 @@ export function PaywallScreen() {
           <ResumeBar />
         </View>
       ) : null}
-      {billing ? (
-        <PlanPicker billing={billing} />
+      {/* An unconfirmed subscription may well be paid, so no second one is offered. */}
+      {status === 'unconfirmed' ? (
+        <RestoreButton variant="primary" label="Check now" />
       ) : (
-        <Notice
-          tone="accent"
-          title="Ask your team’s administrator"
-          message={`They grant access to Muster. Give them your address, ${email}, then tap Restore.`}
-        />
+        <>
+          <PurchaseOptions />
+          <RestoreButton variant={billing ? 'secondary' : 'primary'} label="Restore" />
+        </>
       )}
-      <RestoreButton />
       <AccountDataSection>
-        <ListRow icon="time-outline" title="History" onPress={() => router.push('/history')} />
+        {status === 'never_subscribed' ? null : (
+          <ListRow icon="time-outline" title="History" onPress={() => router.push('/history')} />
+        )}
       </AccountDataSection>
     </Screen>
   );

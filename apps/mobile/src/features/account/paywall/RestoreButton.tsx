@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { ActionButton } from '../../../components/ui/ActionButton';
+import type { ButtonProps } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { usePorts } from '../../../session/context';
 import { useAppDispatch } from '../../../store/hooks';
 import { refreshSubscription } from '../subscription-actions';
 
-export function RestoreButton() {
+export function RestoreButton(button: Pick<ButtonProps, 'label' | 'variant'>) {
   const dispatch = useAppDispatch();
   const { billing } = usePorts();
   // A restore that finds a subscription closes the paywall, so this shows only when none is found.
@@ -23,7 +24,7 @@ export function RestoreButton() {
         tone="red"
         message={isChecked ? 'No active subscription was found for this account.' : null}
       />
-      <ActionButton variant={billing ? 'secondary' : 'primary'} label="Restore" action={restore} />
+      <ActionButton {...button} action={restore} />
     </>
   );
 }

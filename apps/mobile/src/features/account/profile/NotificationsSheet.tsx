@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
-import { Button } from '../../../components/ui/Button';
+import { ActionButton } from '../../../components/ui/ActionButton';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TimeInput } from '../../../components/ui/TimeInput';
 import { Toggle } from '../../../components/ui/Toggle';
+import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { Push } from '../../../ports/push';
 import { usePorts } from '../../../session/context';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -14,6 +14,7 @@ import {
   selectNotificationPreferences,
   type NotificationPreferences,
 } from '../notification-slice';
+import { PermissionNotice } from '../PermissionNotice';
 import type { ClosableProps } from '../SheetRow';
 
 /** Asks for permission, and looks again when the user returns from the phone's settings. */
@@ -56,6 +57,15 @@ function PreferenceRow({ name, title, subtitle }: PreferenceRowProps) {
   return <ListRow title={title} subtitle={subtitle} trailing={toggle} />;
 }
 
+function ExactAlarmNotice({ onOpenSettings }: { onOpenSettings: () => Promise<void> }) {
+  const openSettings = useAsyncAction(onOpenSettings);
+  return (
+    <Notice message="With the screen off, these can come late unless Muster may set alarms.">
+      <ActionButton label="Open Alarms & reminders" action={openSettings} />
+    </Notice>
+  );
+}
+
 function PreferenceList({ push }: { push: Push }) {
   const dispatch = useAppDispatch();
   const { morningReminder, reminderTime } = useAppSelector(selectNotificationPreferences);
@@ -71,12 +81,7 @@ function PreferenceList({ push }: { push: Push }) {
   return (
     <>
       {isDenied ? (
-        <Notice
-          tone="amber"
-          message="Your phone blocks notifications from Muster. Allow them in its settings."
-        >
-          <Button label="Open settings" onPress={() => void Linking.openSettings()} />
-        </Notice>
+        <PermissionNotice message="Your phone blocks notifications from Muster. Allow them in its settings." />
       ) : null}
       <PreferenceRow
         name="morningReminder"
@@ -86,6 +91,9 @@ function PreferenceList({ push }: { push: Push }) {
       {morningReminder ? <ListRow title="Remind me at" trailing={timeInput} /> : null}
       <PreferenceRow name="clockEnds" title="Clocks" subtitle="When a rest or a clock ends" />
       <PreferenceRow name="newMessages" title="Messages" subtitle="From your team and your coach" />
+      {push.openExactAlarmSettings && !isDenied ? (
+        <ExactAlarmNotice onOpenSettings={push.openExactAlarmSettings} />
+      ) : null}
     </>
   );
 }

@@ -7,6 +7,8 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
+import { selectHasLinks } from '../../devices/selectors';
+import { useSyncOnFocus } from '../../sync/use-sync-on-focus';
 import { AccountDataSection } from '../data/AccountDataSection';
 import { selectHasAccess, selectProfile } from '../selectors';
 import { SheetRow } from '../SheetRow';
@@ -40,12 +42,14 @@ export function ProfileScreen() {
   const user = useAppSelector(selectUser);
   const profile = useAppSelector(selectProfile);
   const hasAccess = useAppSelector(selectHasAccess);
+  const hasLinks = useAppSelector(selectHasLinks);
+  useSyncOnFocus();
 
   return (
     <Screen eyebrow={ROLE_LABELS[user.role]} title="Profile" onBack={goBack}>
       {profile ? <ProfileCard profile={profile} /> : null}
       <Card label="Settings">
-        {hasAccess ? (
+        {hasAccess || hasLinks ? (
           <ListRow
             icon="watch-outline"
             title="Devices"

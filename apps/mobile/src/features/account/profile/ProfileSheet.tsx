@@ -4,9 +4,8 @@ import { useState, type ComponentType } from 'react';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '../../../components/ui/ActionButton';
 import { Sheet } from '../../../components/ui/Sheet';
-import { showToast } from '../../../components/ui/ToastHost';
 import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useAppDispatch } from '../../../store/hooks';
+import { useSave } from '../../../hooks/use-save';
 import { saveProfile } from '../../../sync/writes';
 import type { ProfileFieldsProps } from '../ProfileFields';
 import type { ClosableProps } from '../SheetRow';
@@ -21,7 +20,7 @@ interface ProfileSheetProps extends ProfileSection, ClosableProps {
 }
 
 export function ProfileSheet({ title, Fields, profile, onClose }: ProfileSheetProps) {
-  const dispatch = useAppDispatch();
+  const saveAndClose = useSave(onClose);
   // Frozen, so that a change pulled from another phone meanwhile is not mistaken for an edit.
   const [initialProfile] = useState(profile);
   const { control, handleSubmit, formState } = useForm<Profile>({
@@ -29,11 +28,9 @@ export function ProfileSheet({ title, Fields, profile, onClose }: ProfileSheetPr
     defaultValues: initialProfile,
   });
   const save = useAsyncAction(
-    handleSubmit(async (editedProfile) => {
-      const isSaved = await dispatch(saveProfile(getProfileChanges(initialProfile, editedProfile)));
-      if (isSaved) showToast('Profile saved');
-      onClose();
-    }),
+    handleSubmit((editedProfile) =>
+      saveAndClose(saveProfile(getProfileChanges(initialProfile, editedProfile)), 'Profile saved'),
+    ),
   );
 
   return (

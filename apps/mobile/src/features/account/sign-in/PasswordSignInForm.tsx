@@ -29,12 +29,17 @@ export function PasswordSignInForm() {
   const passwordInputRef = useRef<TextInput>(null);
   const endpoint = isNewAccount ? signUpEndpoint : logInEndpoint;
 
-  const { control, handleSubmit } = useForm<Credentials>({
+  const { control, handleSubmit, clearErrors } = useForm<Credentials>({
     resolver: zodResolver(endpoint.body),
     defaultValues: { email: '', password: '' },
   });
   const email = useField(control, 'email');
   const password = useField(control, 'password');
+
+  function changeMode(isNew: boolean) {
+    setIsNewAccount(isNew);
+    clearErrors();
+  }
 
   async function sendCredentials(body: Credentials) {
     try {
@@ -48,7 +53,7 @@ export function PasswordSignInForm() {
 
   return (
     <>
-      <Segments label="Account" options={MODES} value={isNewAccount} onChange={setIsNewAccount} />
+      <Segments label="Account" options={MODES} value={isNewAccount} onChange={changeMode} />
       <Card>
         <EmailField
           {...email}

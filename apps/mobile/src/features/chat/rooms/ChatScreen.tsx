@@ -1,19 +1,22 @@
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
 import { IconButton } from '../../../components/ui/IconButton';
+import { List } from '../../../components/ui/List';
 import { Row } from '../../../components/ui/Row';
-import { Screen, screenContentStyle } from '../../../components/ui/Screen';
+import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
+import { useSyncOnFocus } from '../../sync/use-sync-on-focus';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { selectDirectRooms, selectTeamRooms } from '../selectors';
 import { selectRooms } from '../state/rooms-slice';
 import { RoomRow } from './RoomRow';
 import { RoomsLoadingState } from './RoomsLoadingState';
 import { TeamsSection } from './TeamsSection';
+
+const ROOMS_PER_SCREEN = 6;
 
 function openNewMessage() {
   router.push('/chat/new');
@@ -25,13 +28,10 @@ function RoomList() {
   const hasDirectSection = teams.length > 0 || directRooms.length > 0;
 
   return (
-    <FlatList
+    <List
       data={directRooms}
       renderItem={({ item }) => <RoomRow room={item} />}
-      contentContainerStyle={screenContentStyle}
-      // The team sheets render inside this list, which would take their first tap to hide the keyboard.
-      keyboardShouldPersistTaps="handled"
-      windowSize={5}
+      initialNumToRender={Math.max(1, ROOMS_PER_SCREEN - teams.length)}
       ListHeaderComponent={
         <Column gap="xl">
           <TeamsSection teams={teams} />
@@ -56,6 +56,7 @@ function RoomList() {
 
 export function ChatScreen() {
   const roomCount = useAppSelector((state) => selectRooms(state)?.length);
+  useSyncOnFocus();
   const header = { eyebrow: 'Coaches and teammates', title: 'Chat' };
 
   if (roomCount === undefined) {

@@ -1,6 +1,7 @@
 import type { Person } from '@muster/core/chat/room';
 import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
+import { List } from '../../../components/ui/List';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { screenContentStyle } from '../../../components/ui/Screen';
@@ -10,6 +11,8 @@ import { useAppDispatch } from '../../../store/hooks';
 import { openDirectRoom } from '../actions/room-actions';
 import { Avatar } from '../Avatar';
 import { CoachBadge } from '../CoachBadge';
+
+const PEOPLE_PER_SCREEN = 13;
 
 interface PersonListProps {
   people: readonly Person[] | undefined;
@@ -34,11 +37,9 @@ export function PersonList({ people, header, placeholder, onOpenRoom }: PersonLi
           <Notice tone="red" message={openRoom.errorMessage} />
         </View>
       ) : null}
-      <FlatList
+      <List
         data={people}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={screenContentStyle}
-        windowSize={3}
+        initialNumToRender={PEOPLE_PER_SCREEN}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
         renderItem={({ item: { id, displayName, role } }) => (

@@ -23,7 +23,7 @@ export function RoomRow({ room }: { room: Room }) {
     <Card onPress={() => router.push(getThreadHref(room.id))}>
       <Row gap="md">
         <Avatar name={name} isTeam={room.kind === 'team'} isCoach={peer?.role === 'coach'} />
-        <Column fill>
+        <Column fill gap="xs">
           <Row>
             <Text variant="bodyStrong" numberOfLines={1}>
               {name}

@@ -17,7 +17,7 @@ import { JoinCodeCard } from './JoinCodeCard';
 import { MissingRoomScreen } from './MissingRoomScreen';
 import { PersonList } from './PersonList';
 
-function TeamActions({ team }: { team: Room }) {
+function TeamOverview({ team }: { team: Room }) {
   const dispatch = useAppDispatch();
   const isCoach = canModerate(useAppSelector(selectUser));
 
@@ -28,6 +28,7 @@ function TeamActions({ team }: { team: Room }) {
 
   return (
     <Column gap="md">
+      <Text variant="heading">{team.name}</Text>
       {isCoach ? <JoinCodeCard team={team} /> : null}
       <ConfirmedButton
         label="Leave team"
@@ -48,12 +49,12 @@ export function TeamDetailsScreen() {
   if (team?.kind !== 'team') return <MissingRoomScreen />;
 
   return (
-    <Screen eyebrow="Team" title={team.name} onBack={goBack} isScrollable={false}>
+    <Screen eyebrow="Chat" title="Team details" onBack={goBack} isScrollable={false}>
       <PersonList
         people={data?.items}
         header={
           <Column gap="xl">
-            <TeamActions team={team} />
+            <TeamOverview team={team} />
             <Text role="heading" variant="label" color="muted">
               Members · tap one to message
             </Text>

@@ -1,10 +1,9 @@
 import type { Message } from '@muster/core/chat/message';
 import { createSnippet } from '@muster/core/chat/snippet';
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { List } from '../../../components/ui/List';
 import { LoadingState } from '../../../components/ui/LoadingState';
-import { screenContentStyle } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { getThreadHref } from '../links';
@@ -12,14 +11,17 @@ import { MessageSummary } from '../MessageSummary';
 import { useSearchMessagesInfiniteQuery } from '../queries';
 import { selectRoom } from '../state/rooms-slice';
 
+const RESULTS_PER_SCREEN = 6;
+
 function SearchResult({ message, query }: { message: Message; query: string }) {
-  const roomName = useAppSelector((state) => selectRoom(state, message.roomId)?.name);
+  const room = useAppSelector((state) => selectRoom(state, message.roomId));
+  const isRoomNamedAfterSender = room?.peer?.id === message.senderId;
   const { before, match, after } = createSnippet(message.text, query);
 
   return (
     <MessageSummary
       message={message}
-      roomName={roomName}
+      roomName={isRoomNamedAfterSender ? 'Direct message' : room?.name}
       onPress={() => router.push(getThreadHref(message.roomId, message.position))}
     >
       {before}
@@ -41,14 +43,12 @@ export function SearchResults({ query }: { query: string }) {
   }
 
   return (
-    <FlatList
+    <List
       data={data?.pages.flatMap(({ items }) => items)}
       renderItem={({ item }) => <SearchResult message={item} query={query} />}
-      keyboardShouldPersistTaps="handled"
+      initialNumToRender={RESULTS_PER_SCREEN}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={screenContentStyle}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
       ListEmptyComponent={
         isIdle ? (
           <EmptyState

@@ -47,7 +47,7 @@ const outboxSlice = createSlice({
   name: 'chatOutbox',
   initialState,
   reducers: {
-    draftChanged(state, { payload }: PayloadAction<{ roomId: string; text: string }>) {
+    messageDraftChanged(state, { payload }: PayloadAction<{ roomId: string; text: string }>) {
       state.draftsByRoomId[payload.roomId] = payload.text;
     },
     entryAdded(state, { payload }: PayloadAction<OutboxEntry>) {
@@ -79,12 +79,13 @@ const outboxSlice = createSlice({
         ({ message }) =>
           message.roomId === roomId && !state.attemptsByMessageId[message.id]?.isPending,
       ),
-    selectDraft: (state, roomId: string) => state.draftsByRoomId[roomId] ?? '',
+    selectMessageDraft: (state, roomId: string) => state.draftsByRoomId[roomId] ?? '',
   },
 });
 
-export const { draftChanged, entryAdded, attemptChanged, entryRemoved } = outboxSlice.actions;
-export const { selectOutboxEntries, selectSendAttempt, selectHasFailedEntry, selectDraft } =
+export const { messageDraftChanged, entryAdded, attemptChanged, entryRemoved } =
+  outboxSlice.actions;
+export const { selectOutboxEntries, selectSendAttempt, selectHasFailedEntry, selectMessageDraft } =
   outboxSlice.selectors;
 export const outboxSliceDefinition = defineSlice(outboxSlice, {
   retention: 'session',

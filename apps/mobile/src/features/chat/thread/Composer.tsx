@@ -16,7 +16,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { choosePhoto, type PhotoChoice } from '../actions/choose-photo';
 import { sendMessage } from '../actions/message-actions';
 import { formatContent } from '../format';
-import { draftChanged, selectDraft } from '../state/outbox-slice';
+import { messageDraftChanged, selectMessageDraft } from '../state/outbox-slice';
 import { PhotoAttachment } from './PhotoAttachment';
 import { QuoteBlock } from './QuoteBlock';
 
@@ -46,7 +46,7 @@ export function Composer({ roomId, replyTo, onClearReply, onSend }: ComposerProp
   const dispatch = useAppDispatch();
   const { photoLibrary, createUuid } = usePorts();
   const inputRef = useRef<TextInput>(null);
-  const draft = useAppSelector((state) => selectDraft(state, roomId));
+  const draft = useAppSelector((state) => selectMessageDraft(state, roomId));
   const [photoChoice, setPhotoChoice] = useState<PhotoChoice | null>(null);
   const attachPhoto = useAsyncAction(async () => {
     const choice = await choosePhoto(photoLibrary);
@@ -108,7 +108,7 @@ export function Composer({ roomId, replyTo, onClearReply, onSend }: ComposerProp
           label="Message"
           placeholder="Message"
           value={draft}
-          onChange={(value) => dispatch(draftChanged({ roomId, text: value }))}
+          onChange={(value) => dispatch(messageDraftChanged({ roomId, text: value }))}
           style={styles.input}
         />
         <Touchable

@@ -35,7 +35,7 @@ export function MessageActionsSheet({ message, onReply, onClose }: MessageAction
       onClose={onClose}
     >
       <Text selectable color="muted" numberOfLines={6}>
-        {formatContent(message)}
+        {message.text || formatContent(message)}
       </Text>
       <Button icon="arrow-undo-outline" label="Reply" onPress={startReply} />
       {canModerate(user) ? (

@@ -20,6 +20,8 @@ import { useAnchorScroll } from './use-anchor-scroll';
 import { useReadTracking } from './use-read-tracking';
 
 const ROWS_PER_SCREEN = 14;
+/** In viewport heights. */
+const WINDOW_SIZE = 5;
 /** Within this distance of the bottom, the list follows new messages. */
 const FOLLOW_DISTANCE_PX = 120;
 const MAINTAINED_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE_PX };
@@ -108,7 +110,7 @@ export function MessageList({
         ListHeaderComponent={bottomContent}
         ListFooterComponent={topContent}
         initialNumToRender={anchorIndex + ROWS_PER_SCREEN}
-        windowSize={5}
+        windowSize={WINDOW_SIZE}
         maintainVisibleContentPosition={MAINTAINED_POSITION}
         viewabilityConfigCallbackPairs={viewabilityPairs}
         keyboardShouldPersistTaps="handled"

@@ -1,12 +1,12 @@
 import { BYTES_PER_MEGABYTE } from '@muster/core/api/endpoint';
 import { MAX_PHOTO_BYTES } from '@muster/core/chat/photo';
 import { Image } from 'expo-image';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii } from '../../../components/theme';
-import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
+import { PermissionNotice } from '../../account/PermissionNotice';
 import type { PhotoChoice } from '../actions/choose-photo';
 
 /** Rounds up, so that a photo just over the limit never reads as equal to it. */
@@ -43,12 +43,7 @@ export function PhotoAttachment({ choice }: { choice: PhotoChoice }) {
       );
     case 'denied':
       return (
-        <Notice
-          tone="amber"
-          message="Muster needs access to your photos so that you can send one to your team. It only reads the photo you choose."
-        >
-          <Button label="Open settings" onPress={() => void Linking.openSettings()} />
-        </Notice>
+        <PermissionNotice message="Muster needs access to your photos to send one. It reads only the one you choose." />
       );
   }
 }

@@ -14,14 +14,18 @@ import {
   selectSendAttempt,
   type OutboxEntry,
 } from '../state/outbox-slice';
+import { selectIsConnected } from '../state/status-slice';
 import { Bubble, BubblePhoto, BubbleText } from './Bubble';
 
 function SendFailure({ entry, errorMessage }: { entry: OutboxEntry; errorMessage?: string }) {
   const dispatch = useAppDispatch();
+  const advice = useAppSelector(selectIsConnected)
+    ? 'This did not go through. Retry to send it.'
+    : 'Chat needs a connection. Retry when you have one.';
   return (
     <>
       <Text role="alert" variant="small" color="redText" align="right">
-        {errorMessage ?? 'Chat needs a connection. Retry when you have one.'}
+        {errorMessage ?? advice}
       </Text>
       <Row justify="flex-end">
         <ConfirmedButton

@@ -1,0 +1,3 @@
+import { Linking, Platform } from 'react-native';
+
+export const openAppSettings = Platform.OS === 'web' ? undefined : () => Linking.openSettings();
