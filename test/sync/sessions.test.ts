@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getMeEndpoint } from '@muster/core/accounts/endpoints';
+import { logVersions, records } from '@muster/db/schema/records';
 import { sessions } from '@muster/db/schema/sessions';
 import { selectLogs } from '@muster/mobile/sync/selectors';
 import { saveLog } from '@muster/mobile/sync/writes';
+import { rotateEpochs } from '@muster/server/sync/epochs';
 import { eq } from 'drizzle-orm';
 import { expect, vi } from 'vitest';
 import { createAthlete, seedTraining } from '../support/athlete';
@@ -62,6 +64,28 @@ test('queued logs outlive an expired session and sync after the next sign-in', a
     .toEqual({ status: 'signedOut', reason: 'expired' });
 
   await phone.signIn(athlete);
+
+  expect(phone.select(selectLogs)).toMatchObject([{ syncState: 'synced' }]);
+});
+
+test('a phone whose token is newer than a restored backup returns its logs after a sign-in', async ({
+  server,
+  athlete,
+  phone,
+}) => {
+  await phone.dispatch(saveLog(randomUUID(), createLogContent()));
+  await phone.synchronize();
+  for (const table of [records, logVersions, sessions]) {
+    await server.db.delete(table).where(eq(table.userId, athlete.id));
+  }
+  await rotateEpochs(server.db);
+  await phone.synchronize();
+  await expect
+    .poll(phone.manager.getState, { timeout: 10_000 })
+    .toEqual({ status: 'signedOut', reason: 'expired' });
+
+  await phone.signIn(athlete);
+  await phone.synchronize();
 
   expect(phone.select(selectLogs)).toMatchObject([{ syncState: 'synced' }]);
 });

@@ -2,11 +2,22 @@ import type { AuthResult } from '@muster/core/accounts/credentials';
 import { logOutEndpoint } from '@muster/core/accounts/endpoints';
 import type { User } from '@muster/core/accounts/user';
 import type { Ports } from '../ports';
+import type { Retention } from '../store/slice-definition';
 import type { Feature, SessionEndReason } from '../store/types';
 import { sendRequest } from '../sync/http';
 import { ignoreRequestError } from '../sync/request-error';
 import { clearCredentials, readCredentials, writeCredentials } from './credentials';
 import { openSession, type Session } from './session';
+
+/**
+ * A restored backup does not know a phone's latest refresh token. An expired session therefore keeps
+ * its caches, from which the next sign-in returns what the backup lacks.
+ */
+const REMOVED_RETENTIONS: Record<SessionEndReason, Retention[]> = {
+  expired: ['session'],
+  signed_out: ['session', 'cache'],
+  account_deleted: ['session', 'cache', 'durable'],
+};
 
 export type SessionState =
   | { status: 'loading' }
@@ -58,10 +69,7 @@ export function createSessionManager(ports: Ports, features: readonly Feature[])
       const { refreshToken } = session.services.api.getTokens();
 
       await session.services.persistState();
-      const isDeleted = reason === 'account_deleted';
-      await session
-        .close(isDeleted ? ['cache', 'session', 'durable'] : ['cache', 'session'])
-        .catch(recordError);
+      await session.close(REMOVED_RETENTIONS[reason]).catch(recordError);
       await clearCredentials(ports).catch(recordError);
       for (const feature of features)
         await feature.onSessionEnd?.(session.services).catch(recordError);
