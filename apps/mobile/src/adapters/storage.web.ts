@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { KeyValueStorage } from '../ports/platform';
 
-/** Long enough for the previous page to release the lock during a reload. */
-const LOCK_TIMEOUT_MS = 2000;
+/** Long enough for the previous page to release the lock during a reload on a busy machine. */
+const LOCK_TIMEOUT_MS = 5000;
 
 let hasLock = false;
 
