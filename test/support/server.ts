@@ -22,6 +22,8 @@ export async function startTestServer(options: Partial<DevServerOptions> = {}) {
     databaseUrl: database.url,
     async stop() {
       await server.stop();
+      // The pool's connections may still be closing, and the drop would log each one as lost.
+      server.dependencies.logger.level = 'silent';
       await database.drop();
     },
   };
