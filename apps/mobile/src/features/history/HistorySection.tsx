@@ -13,7 +13,7 @@ import { LogRow } from './LogRow';
 import { QuickLogSheet } from './QuickLogSheet';
 import { useHistory } from './use-history';
 
-const INITIAL_ROW_COUNT = 6;
+const INITIAL_ROW_COUNT = 7;
 
 function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: string }) {
   const month = formatDate(log.date, 'MMMM YYYY');
@@ -33,7 +33,7 @@ function HistoryItem({ log, previousDate }: { log: LocalLog; previousDate?: stri
 }
 
 export function HistorySection() {
-  const { logs, hasMore, errorMessage, loadMore } = useHistory();
+  const { logs, hasMore, isFetching, errorMessage, loadMore } = useHistory();
   const [isLogging, setIsLogging] = useState(false);
 
   function renderItem({ item, index }: ListRenderItemInfo<LocalLog>) {
@@ -51,7 +51,7 @@ export function HistorySection() {
           <Button icon="add" label="Quick log" onPress={() => setIsLogging(true)} />
         }
         ListFooterComponent={
-          hasMore ? <LoadingState errorMessage={errorMessage} onRetry={loadMore} /> : null
+          isFetching || errorMessage ? <LoadingState errorMessage={errorMessage} onRetry={loadMore} /> : null
         }
         ListEmptyComponent={
           hasMore ? null : (

@@ -40,6 +40,7 @@ export function useHistory() {
     // An edited older log is on the phone, so the two lists can interleave.
     logs: sortBy([...olderLogs.toReversed(), ...localLogs], (log) => log.date).reverse(),
     hasMore,
+    isFetching,
     errorMessage: isFetching ? undefined : error?.message,
     loadMore,
   };
