@@ -61,6 +61,18 @@ test('changing the training days lays the week out again', async ({ page, openPl
   await expect(getWeekRows(page)).toHaveText([/^Mon/, /^Thu/, /^Sat/, /^Sun/]);
 });
 
+test('after a midweek start, the long day can be moved to the weekend', async ({
+  page,
+  openPlan,
+}) => {
+  await openPlan({ today: '2027-01-06', startDate: '2027-01-06' });
+  await expect(page.getByText('Your long day now falls on Mondays')).toBeVisible();
+
+  await getButton(page, 'Move it to Saturdays').click();
+
+  await expect(getWeekRows(page).last()).toContainText('Sat4-mile ruck test');
+});
+
 test('an event that is too soon is explained and can be moved', async ({ page, openPlan }) => {
   await openPlan({ eventDate: '2027-01-16' });
   await expect(page.getByText('Not enough days')).toBeVisible();

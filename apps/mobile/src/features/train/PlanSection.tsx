@@ -21,6 +21,7 @@ import { WeeklyVolumeCard } from '../programs/WeeklyVolumeCard';
 import { CalendarWeekCard } from './CalendarWeekCard';
 import { FinishedProgramsCard } from './FinishedProgramsCard';
 import { GoalCard } from './GoalCard';
+import { LongDayOffer } from './LongDayOffer';
 import { PausedProgramCard } from './PausedProgramCard';
 import { PlanEventNotice } from './PlanEventNotice';
 import { ProgramResults } from './ProgramResults';
@@ -41,6 +42,7 @@ function CurrentPlan({ plan, currentWeek }: { plan: ActivePlan; currentWeek: num
       {visibleWeeks.map((week) => (
         <CalendarWeekCard key={week.weekStart} week={week} />
       ))}
+      <LongDayOffer plan={plan} />
       <Card>
         <ListRow
           icon="calendar-outline"
