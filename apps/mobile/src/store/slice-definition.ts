@@ -5,7 +5,7 @@ import type { z } from 'zod';
 /**
  * - `durable`: exists only on this phone. It survives sign-out, and a failed read stops the launch.
  * - `session`: removed at sign-out, and reset if it cannot be read.
- * - `cache`: as `session`, and also evicted when the disk is full.
+ * - `cache`: as `session`, but kept when a sign-in expires, and evicted when the disk is full.
  */
 export type Retention = 'durable' | 'session' | 'cache';
 

@@ -17,9 +17,19 @@ export interface ScreenHeaderProps {
   /** An icon button in place of the back button. */
   leading?: ReactNode;
   action?: ReactNode;
+  /** Keeps the title to one small line, for a screen that is mostly used with the keyboard open. */
+  isCompact?: boolean;
 }
 
-export function ScreenHeader({ title, eyebrow, onBack, leading, action }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  eyebrow,
+  onBack,
+  leading,
+  action,
+  isCompact,
+}: ScreenHeaderProps) {
+  const isTitleSmall = isCompact || title.length > MAX_LARGE_TITLE_LENGTH;
   const leadingControl = onBack ? (
     <IconButton icon="chevron-back" label="Back" onPress={onBack} />
   ) : (
@@ -36,8 +46,8 @@ export function ScreenHeader({ title, eyebrow, onBack, leading, action }: Screen
         ) : null}
         <Text
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-          numberOfLines={2}
+          variant={isTitleSmall ? 'heading' : 'title'}
+          numberOfLines={isCompact ? 1 : 2}
         >
           {title}
         </Text>

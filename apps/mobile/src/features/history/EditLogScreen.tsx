@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { buildLogBenchmark } from '@muster/core/history/log-benchmark';
 import { getLogTitle } from '@muster/core/history/log-format';
 import { logContentSchema } from '@muster/core/training/log';
 import { useState } from 'react';
@@ -21,11 +22,13 @@ import { saveLogWithBenchmark } from './log-actions';
 import { LogGate, type LoadedLog } from './LogGate';
 import { NotesField } from './NotesField';
 import { RpeField } from './RpeField';
+import { selectLogBenchmark } from './selectors';
 import { SetsEditor } from './sets/SetsEditor';
 import { useDurationCheck } from './use-duration-check';
 
 function EditLogForm({ log, content }: LoadedLog) {
   const today = useAppSelector(selectToday);
+  const hasBenchmark = useAppSelector((state) => selectLogBenchmark(state, log.id) !== undefined);
   // The save replaces only this version, so that one that arrives meanwhile is kept as a conflict.
   const [original] = useState(content);
   const { confirmDuration, durationDialog } = useDurationCheck(original.prescription);
@@ -48,7 +51,14 @@ function EditLogForm({ log, content }: LoadedLog) {
     handleSubmit(async (edited) => {
       const isDurationChanged = edited.durationMin !== original.durationMin;
       if (isDurationChanged && !(await confirmDuration(edited.durationMin))) return;
-      await saveWrite(saveLogWithBenchmark(log.id, edited, [original.versionId]), 'Workout saved');
+      // A deleted id cannot be written again, so a benchmark outlives the result that it came from.
+      const isBenchmarkOrphaned = hasBenchmark && !buildLogBenchmark(log.id, edited);
+      await saveWrite(
+        saveLogWithBenchmark(log.id, edited, [original.versionId]),
+        isBenchmarkOrphaned
+          ? 'Saved. Its benchmark stays until you delete it in Progress.'
+          : 'Workout saved',
+      );
     }),
   );
   const hasErrors = Object.keys(errors).length > 0;

@@ -51,7 +51,9 @@ export function HistorySection() {
           <Button icon="add" label="Quick log" onPress={() => setIsLogging(true)} />
         }
         ListFooterComponent={
-          isFetching || errorMessage ? <LoadingState errorMessage={errorMessage} onRetry={loadMore} /> : null
+          isFetching || errorMessage ? (
+            <LoadingState errorMessage={errorMessage} onRetry={loadMore} />
+          ) : null
         }
         ListEmptyComponent={
           hasMore ? null : (

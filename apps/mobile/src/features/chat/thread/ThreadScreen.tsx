@@ -65,6 +65,7 @@ function RoomThread({ room, position }: { room: Room; position: number | undefin
     <Screen
       eyebrow={describeRoom(room)}
       title={room.name}
+      isCompact
       onBack={goBack}
       action={<RoomMenuButton room={room} />}
       isScrollable={false}
