@@ -51,7 +51,7 @@ test('a newly appointed coach creates a team and revokes its join code', async (
   athlete,
 }) => {
   await openApp(page, server, athlete);
-  await page.waitForLoadState('networkidle');
+  await page.getByRole('heading', { name: 'Today' }).waitFor();
   await setRole(server.db, athlete.email, 'coach');
   await openTab(page, 'Chat');
   await getButton(page, 'Create a team').click();
