@@ -7,7 +7,6 @@ import { MealsSection } from './meals/MealsSection';
 import { openRecipe, showFuelSection } from './navigation';
 import { PlanSection } from './plan/PlanSection';
 import { RecipeList } from './recipes/RecipeList';
-import { useFetchRecipes } from './recipes/use-fetch-recipes';
 import { ShoppingSection } from './shopping/ShoppingSection';
 
 function RecipesSection() {
@@ -24,7 +23,6 @@ const SECTIONS = [
 export function FuelScreen() {
   const params = useLocalSearchParams();
   const section = SECTIONS.find(({ value }) => value === params.section) ?? SECTIONS[0];
-  useFetchRecipes();
 
   return (
     <Screen eyebrow="Fuel" title={section.title} isScrollable={false}>

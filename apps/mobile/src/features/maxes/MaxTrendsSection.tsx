@@ -16,7 +16,7 @@ export function MaxTrendsSection() {
 
   return (
     <List
-      initialNumToRender={2}
+      initialNumToRender={3}
       data={lifts.filter(({ maxes }) => maxes.length > 0)}
       keyExtractor={(lift) => lift.movementId}
       renderItem={({ item: lift }) => (

@@ -5,13 +5,11 @@ import { goBack } from '../../../components/navigation';
 import { Screen } from '../../../components/ui/Screen';
 import { useDateParam } from '../../../hooks/use-date-param';
 import { RecipeList } from '../recipes/RecipeList';
-import { useFetchRecipes } from '../recipes/use-fetch-recipes';
 import { LogRecipeSheet } from './LogRecipeSheet';
 
 export function LogRecipeScreen() {
   const [date] = useDateParam();
   const [recipe, setRecipe] = useState<Recipe | null>(null);
-  useFetchRecipes();
 
   return (
     <Screen

@@ -7,7 +7,6 @@ import { Screen } from '../../../components/ui/Screen';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useSave } from '../../../hooks/use-save';
 import { RecipeList } from '../recipes/RecipeList';
-import { useFetchRecipes } from '../recipes/use-fetch-recipes';
 import { addPlanEntry } from './plan-actions';
 
 const paramsSchema = mealPlanEntrySchema.pick({ date: true, slot: true });
@@ -17,7 +16,6 @@ function RecipePicker({ date, slot }: Pick<MealPlanEntry, 'date' | 'slot'>) {
   const addRecipe = useAsyncAction(({ id, servings }: Recipe) =>
     save(addPlanEntry({ date, slot, recipeId: id, servings }), 'Added to your plan'),
   );
-  useFetchRecipes();
 
   return (
     <Screen

@@ -15,6 +15,7 @@ import { Text } from '../../../components/ui/Text';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsLibraryLoading, selectRecipesById } from '../recipes/selectors';
+import { useFetchRecipes } from '../recipes/use-fetch-recipes';
 import { BuildListButton } from './BuildListButton';
 import { EditPlanEntrySheet } from './EditPlanEntrySheet';
 import { PlanDayCard } from './PlanDayCard';
@@ -54,6 +55,7 @@ export function PlanSection() {
   const allEntries = useAppSelector(selectPlanEntries);
   const [weekOffset, setWeekOffset] = useState(0);
   const [editedEntry, setEditedEntry] = useState<MealPlanEntry | null>(null);
+  useFetchRecipes();
   const week = getPlanWeek(today, weekOffset);
   const entries = sortPlanEntries(filterByDateRange(allEntries, week));
 
@@ -78,6 +80,7 @@ export function PlanSection() {
             <BuildListAction entries={entries} />
           </Column>
         }
+        // One screen holds two planned days or four empty ones.
         initialNumToRender={entries.length > 0 ? 2 : 4}
       />
       {editedEntry ? (

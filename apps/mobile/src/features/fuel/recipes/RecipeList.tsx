@@ -18,6 +18,7 @@ import {
   selectRecipesErrorMessage,
   selectSearchIndex,
 } from './selectors';
+import { useFetchRecipes } from './use-fetch-recipes';
 
 /** About one screen of rows. */
 const INITIAL_ROW_COUNT = 8;
@@ -40,6 +41,7 @@ export function RecipeList({ preferredCategory, onSelect }: RecipeListProps) {
   const errorMessage = useAppSelector(selectRecipesErrorMessage);
   const [filter, setFilter] = useState(EMPTY_RECIPE_FILTER);
   const listRef = useRef<FlatList<Recipe>>(null);
+  useFetchRecipes();
   const results = searchRecipes(searchIndex, filter, { favoriteIds, preferredCategory });
 
   function changeFilter(changes: Partial<RecipeFilter>) {

@@ -5,7 +5,7 @@ import { interceptRequests } from '@muster/test/transport';
 import dayjs from 'dayjs';
 import { describe, expect, vi } from 'vitest';
 import { setFavorite } from './favorite-actions';
-import { fetchRecipes } from './recipes-slice';
+import { fetchRecipes, offlineCopyBuilt } from './recipes-slice';
 import {
   selectIsLibraryPartial,
   selectRecipeTitle,
@@ -28,6 +28,16 @@ describe('a small library', () => {
     await relaunchOffline(phone);
 
     expect(phone.select(selectRecipesById).get(recipe.id)).toEqual(recipe);
+  });
+
+  test('is ignored if it was stored in another shape', async ({ openFuelPhone }) => {
+    const phone = await openFuelPhone();
+    await relaunchOffline(phone);
+
+    const recipesJson = JSON.stringify([{ ...recipe, summary: undefined }]);
+    phone.dispatch(offlineCopyBuilt({ recipesJson, isPartial: false }));
+
+    expect(phone.select(selectRecipesById).size).toBe(0);
   });
 
   test('is not fetched again by the next launch', async ({ openFuelPhone }) => {

@@ -1,14 +1,24 @@
-import { recipeSchema, type RecipesById } from '@muster/core/fuel/recipe';
+import { recipeSchema, type Recipe, type RecipesById } from '@muster/core/fuel/recipe';
 import { buildSearchIndex } from '@muster/core/fuel/recipe-search';
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../../../store/types';
 import { createRecordsSelector } from '../../../sync/selectors';
 import { selectPlanEntries } from '../plan/selectors';
 
-/** Empty if an older app stored another shape. Opening Fuel then fetches the library again. */
+/**
+ * Empty if another version of the app stored another shape, until the library is fetched again. One
+ * version validated and wrote the whole copy, so checking the first recipe is enough.
+ */
+function parseOfflineCopy(recipesJson: string): Recipe[] {
+  const recipes = JSON.parse(recipesJson) as Recipe[];
+  const [stored] = recipes;
+  const parsed = recipeSchema.safeParse(stored).data;
+  return JSON.stringify(parsed) === JSON.stringify(stored) ? recipes : [];
+}
+
 const selectOfflineRecipes = createSelector(
   [(state: RootState) => state.recipes.recipesJson],
-  (recipesJson) => recipeSchema.array().safeParse(JSON.parse(recipesJson)).data ?? [],
+  parseOfflineCopy,
 );
 
 const selectRecipes = (state: RootState) => state.recipes.library ?? selectOfflineRecipes(state);

@@ -4,7 +4,6 @@ import { spacing } from '../../../components/theme';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { List } from '../../../components/ui/List';
-import { screenContentStyle } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { showFuelSection } from '../navigation';
@@ -15,7 +14,7 @@ import { ShoppingProgressCard } from './ShoppingProgressCard';
 import { ShoppingRow } from './ShoppingRow';
 
 /** About one screen of headings and items. */
-const INITIAL_ENTRY_COUNT = 10;
+const INITIAL_ENTRY_COUNT = 12;
 
 function getEntryKey({ category, itemId }: ListEntry): string {
   return itemId ?? category;
@@ -59,7 +58,8 @@ export function ShoppingSection() {
           </EmptyState>
         }
         initialNumToRender={INITIAL_ENTRY_COUNT}
-        contentContainerStyle={[screenContentStyle, styles.content]}
+        ItemSeparatorComponent={null}
+        ListHeaderComponentStyle={null}
       />
       {isAdding ? <AddItemSheet onClose={() => setIsAdding(false)} /> : null}
     </>
@@ -67,6 +67,5 @@ export function ShoppingSection() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.none },
   heading: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
 });
