@@ -8,7 +8,6 @@ import { Row } from '../../../components/ui/Row';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
-import { useSyncOnFocus } from '../../sync/use-sync-on-focus';
 import { ConnectionBanner } from '../ConnectionBanner';
 import { selectDirectRooms, selectTeamRooms } from '../selectors';
 import { selectRooms } from '../state/rooms-slice';
@@ -16,7 +15,7 @@ import { RoomRow } from './RoomRow';
 import { RoomsLoadingState } from './RoomsLoadingState';
 import { TeamsSection } from './TeamsSection';
 
-const ROOMS_PER_SCREEN = 6;
+const ROOMS_PER_SCREEN = 7;
 
 function openNewMessage() {
   router.push('/chat/new');
@@ -56,7 +55,6 @@ function RoomList() {
 
 export function ChatScreen() {
   const roomCount = useAppSelector((state) => selectRooms(state)?.length);
-  useSyncOnFocus();
   const header = { eyebrow: 'Coaches and teammates', title: 'Chat' };
 
   if (roomCount === undefined) {

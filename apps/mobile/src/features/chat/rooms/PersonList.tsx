@@ -12,7 +12,7 @@ import { openDirectRoom } from '../actions/room-actions';
 import { Avatar } from '../Avatar';
 import { CoachBadge } from '../CoachBadge';
 
-const PEOPLE_PER_SCREEN = 13;
+const PEOPLE_PER_SCREEN = 14;
 
 interface PersonListProps {
   people: readonly Person[] | undefined;

@@ -1,5 +1,6 @@
 import type { Room } from '@muster/core/chat/room';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Column';
@@ -32,11 +33,13 @@ export function RoomRow({ room }: { room: Room }) {
             {lastMessage ? <Timestamp message={lastMessage} /> : null}
           </Row>
           <Row>
-            <Column fill>
-              <Text color={unreadCount > 0 ? 'text' : 'muted'} numberOfLines={1}>
-                {lastMessage ? formatPreview(lastMessage, room, userId) : 'No messages yet'}
-              </Text>
-            </Column>
+            <Text
+              color={unreadCount > 0 ? 'text' : 'muted'}
+              numberOfLines={1}
+              style={styles.preview}
+            >
+              {lastMessage ? formatPreview(lastMessage, room, userId) : 'No messages yet'}
+            </Text>
             {hasFailedEntry ? <Badge tone="red" label="Not sent" /> : null}
             {unreadCount > 0 ? (
               <Badge tone="accent" label={formatUnreadCount(unreadCount)} />
@@ -47,3 +50,5 @@ export function RoomRow({ room }: { room: Room }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ preview: { flex: 1 } });

@@ -9,6 +9,7 @@ import { Row } from '../../../components/ui/Row';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../sync/selectors';
+import { useSyncOnFocus } from '../../sync/use-sync-on-focus';
 import { getDetailsHref, getThreadHref } from '../links';
 import { CreateTeamSheet } from './CreateTeamSheet';
 import { JoinTeamSheet } from './JoinTeamSheet';
@@ -17,6 +18,18 @@ import { RoomRow } from './RoomRow';
 const COACH_EMPTY_MESSAGE = 'Create a team, then share its join code with your athletes.';
 const ATHLETE_EMPTY_MESSAGE =
   'Ask your coach for your team’s join code, then enter it here to talk with the team.';
+
+function NoTeamState({ isCoach }: { isCoach: boolean }) {
+  // A newly appointed coach comes here to create a team.
+  useSyncOnFocus();
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No team yet"
+      message={isCoach ? COACH_EMPTY_MESSAGE : ATHLETE_EMPTY_MESSAGE}
+    />
+  );
+}
 
 export function TeamsSection({ teams }: { teams: readonly Room[] }) {
   const isCoach = canModerate(useAppSelector(selectUser));
@@ -32,11 +45,7 @@ export function TeamsSection({ teams }: { teams: readonly Room[] }) {
   return (
     <Column gap="md">
       {isEmpty ? (
-        <EmptyState
-          icon="people-outline"
-          title="No team yet"
-          message={isCoach ? COACH_EMPTY_MESSAGE : ATHLETE_EMPTY_MESSAGE}
-        />
+        <NoTeamState isCoach={isCoach} />
       ) : (
         <Text role="heading" variant="label" color="muted">
           Teams

@@ -11,7 +11,7 @@ import { MessageSummary } from '../MessageSummary';
 import { useSearchMessagesInfiniteQuery } from '../queries';
 import { selectRoom } from '../state/rooms-slice';
 
-const RESULTS_PER_SCREEN = 6;
+const RESULTS_PER_SCREEN = 7;
 
 function SearchResult({ message, query }: { message: Message; query: string }) {
   const room = useAppSelector((state) => selectRoom(state, message.roomId));
