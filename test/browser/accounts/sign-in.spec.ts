@@ -1,7 +1,13 @@
 import { TEST_PASSWORD } from '@muster/dev/server/seed';
 import { expectAccessible } from '../../support/accessibility';
 import { NEW_PASSWORD, createEmail, getMe } from '../../support/accounts';
-import { DEV_WEB_DIRECTORY, getButton, openApp, openTab } from '../../support/browser';
+import {
+  DEV_WEB_DIRECTORY,
+  getButton,
+  openApp,
+  openTab,
+  setAirplaneMode,
+} from '../../support/browser';
 import { expect, test } from '../../support/browser-test';
 import { startSecondInstance } from '../../support/chat';
 import { takeMailedCode } from '../../support/mail';
@@ -131,4 +137,21 @@ test('a revoked session returns to sign-in and says why', async ({ page, server,
   await page.goto(`${server.url}/app/`);
 
   await expect(page.getByText('Your sign-in has expired.')).toBeVisible();
+});
+
+test('an account whose first load failed opens on reconnection', async ({
+  page,
+  server,
+  athlete,
+}) => {
+  await page.route('**/changes?*', (route) => route.abort());
+  await openApp(page, server, athlete);
+  await expect(page.getByText('Connect to the internet once')).toBeVisible();
+  await expectAccessible(page);
+
+  await setAirplaneMode(page, true);
+  await page.unroute('**/changes?*');
+  await setAirplaneMode(page, false);
+
+  await expect(getHeading(page, 'Today')).toBeVisible();
 });
