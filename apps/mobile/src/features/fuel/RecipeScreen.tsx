@@ -24,8 +24,9 @@ import { FavoriteButton } from './recipes/FavoriteButton';
 import { IngredientsCard } from './recipes/IngredientsCard';
 import { LibraryLoadingState } from './recipes/LibraryLoadingState';
 import { RecipePicture } from './recipes/RecipePicture';
+import { fetchRecipes } from './recipes/recipes-slice';
 import { selectRecipesById } from './recipes/selectors';
-import { useFetchRecipes } from './recipes/use-fetch-recipes';
+import { useDispatchOnFocus } from './use-dispatch-on-focus';
 
 function RecipeDetail({ recipe, initialServings }: { recipe: Recipe; initialServings: number }) {
   const today = useAppSelector(selectToday);
@@ -82,7 +83,7 @@ export function RecipeScreen() {
   const requestedServings = mealPlanEntrySchema.shape.servings.safeParse(
     Number(params.servings),
   ).data;
-  useFetchRecipes();
+  useDispatchOnFocus(fetchRecipes);
 
   if (recipe)
     return <RecipeDetail recipe={recipe} initialServings={requestedServings ?? recipe.servings} />;

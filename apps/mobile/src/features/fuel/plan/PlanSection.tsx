@@ -14,8 +14,9 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { selectToday } from '../../../store/app-slice';
 import { useAppSelector } from '../../../store/hooks';
+import { fetchMissingRecipes } from '../recipes/offline-copy';
 import { selectIsLibraryLoading, selectRecipesById } from '../recipes/selectors';
-import { useFetchRecipes } from '../recipes/use-fetch-recipes';
+import { useDispatchOnFocus } from '../use-dispatch-on-focus';
 import { BuildListButton } from './BuildListButton';
 import { EditPlanEntrySheet } from './EditPlanEntrySheet';
 import { PlanDayCard } from './PlanDayCard';
@@ -55,7 +56,7 @@ export function PlanSection() {
   const allEntries = useAppSelector(selectPlanEntries);
   const [weekOffset, setWeekOffset] = useState(0);
   const [editedEntry, setEditedEntry] = useState<MealPlanEntry | null>(null);
-  useFetchRecipes();
+  useDispatchOnFocus(fetchMissingRecipes);
   const week = getPlanWeek(today, weekOffset);
   const entries = sortPlanEntries(filterByDateRange(allEntries, week));
 

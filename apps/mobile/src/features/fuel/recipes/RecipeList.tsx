@@ -9,7 +9,9 @@ import { Keyboard, type FlatList } from 'react-native';
 import { List } from '../../../components/ui/List';
 import { Notice } from '../../../components/ui/Notice';
 import { useAppSelector } from '../../../store/hooks';
+import { useDispatchOnFocus } from '../use-dispatch-on-focus';
 import { EmptyResults } from './EmptyResults';
+import { fetchMissingRecipes } from './offline-copy';
 import { RecipeFilters } from './RecipeFilters';
 import { RecipeRow } from './RecipeRow';
 import {
@@ -18,7 +20,6 @@ import {
   selectRecipesErrorMessage,
   selectSearchIndex,
 } from './selectors';
-import { useFetchRecipes } from './use-fetch-recipes';
 
 /** About one screen of rows. */
 const INITIAL_ROW_COUNT = 8;
@@ -41,7 +42,7 @@ export function RecipeList({ preferredCategory, onSelect }: RecipeListProps) {
   const errorMessage = useAppSelector(selectRecipesErrorMessage);
   const [filter, setFilter] = useState(EMPTY_RECIPE_FILTER);
   const listRef = useRef<FlatList<Recipe>>(null);
-  useFetchRecipes();
+  useDispatchOnFocus(fetchMissingRecipes);
   const results = searchRecipes(searchIndex, filter, { favoriteIds, preferredCategory });
 
   function changeFilter(changes: Partial<RecipeFilter>) {

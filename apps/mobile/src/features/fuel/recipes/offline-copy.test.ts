@@ -5,6 +5,7 @@ import { interceptRequests } from '@muster/test/transport';
 import dayjs from 'dayjs';
 import { describe, expect, vi } from 'vitest';
 import { setFavorite } from './favorite-actions';
+import { fetchMissingRecipes } from './offline-copy';
 import { fetchRecipes, offlineCopyBuilt } from './recipes-slice';
 import {
   selectIsLibraryPartial,
@@ -40,13 +41,14 @@ describe('a small library', () => {
     expect(phone.select(selectRecipesById).size).toBe(0);
   });
 
-  test('is not fetched again by the next launch', async ({ openFuelPhone }) => {
+  test('is not fetched again by the next launch or its recipe list', async ({ openFuelPhone }) => {
     const phone = await openFuelPhone();
     const handleRequest = vi.fn((send) => send());
     interceptRequests(phone, 'GET /recipes', handleRequest);
 
     await phone.relaunch();
     await phone.synchronize();
+    await phone.dispatch(fetchMissingRecipes());
 
     expect(handleRequest).not.toHaveBeenCalled();
   });

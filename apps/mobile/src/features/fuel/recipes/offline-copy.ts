@@ -3,6 +3,7 @@ import { sortBy } from '@muster/core/lib/arrays';
 import type { AppThunk, RootState } from '../../../store/types';
 import { fetchRecipes, getRecipesAgeMs, offlineCopyBuilt, type OfflineCopy } from './recipes-slice';
 import {
+  selectIsLibraryFetched,
   selectIsLibraryPartial,
   selectPinnedRecipeIds,
   selectRecipesById,
@@ -39,8 +40,17 @@ export function updateOfflineCopy(): AppThunk {
 }
 
 function isPinnedRecipeMissing(state: RootState): boolean {
-  if (!selectIsLibraryPartial(state)) return false;
+  if (selectIsLibraryFetched(state)) return false;
   return [...selectPinnedRecipeIds(state)].some((id) => !selectRecipesById(state).has(id));
+}
+
+/** Fetches unless the phone holds the whole library, with every favourite and planned recipe. */
+export function fetchMissingRecipes(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const isIncomplete = selectIsLibraryPartial(state) || selectRecipesById(state).size === 0;
+    if (isIncomplete || isPinnedRecipeMissing(state)) await dispatch(fetchRecipes());
+  };
 }
 
 /** Fetches only after a failure, or for a stale or insufficient copy, so that most launches do not. */
