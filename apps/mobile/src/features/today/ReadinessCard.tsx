@@ -26,9 +26,11 @@ import { FactorFigures } from './FactorFigures';
 const NARROW_WINDOW_WIDTH = 360;
 
 /** A source that is not linked on this phone reaches it through the server. */
-function selectDataSyncAt(state: RootState, source: Source | undefined): string | null {
+function selectSyncTime(state: RootState, source: Source | undefined): string | null {
   if (source === undefined || source === 'manual') return null;
-  return selectSourceLastSyncAt(state, source) ?? selectLastSyncAt(state);
+  const syncAt = selectSourceLastSyncAt(state, source) ?? selectLastSyncAt(state);
+  // Formatted here, so that a pull within the same minute causes no render.
+  return syncAt && dayjs(syncAt).format('HH:mm');
 }
 
 function ScoreRing({ report: { score, band } }: { report: ReadinessReport }) {
@@ -55,7 +57,7 @@ function SourceLink({ report }: { report: ReadinessReport }) {
   const { hrv, restingHr, sleep } = report.evidence;
   const sources = [...new Set([hrv, restingHr, sleep].flatMap((reading) => reading?.source ?? []))];
   const [mainSource] = sources;
-  const lastSyncAt = useAppSelector((state) => selectDataSyncAt(state, mainSource));
+  const syncTime = useAppSelector((state) => selectSyncTime(state, mainSource));
   const sourceNames = formatList(sources.map((source) => SOURCE_NAMES[source]));
 
   return (
@@ -70,7 +72,7 @@ function SourceLink({ report }: { report: ReadinessReport }) {
         ) : null}
         <Column fill>
           <Text variant="small" color="muted">
-            {joinDetails(sourceNames, lastSyncAt && `synced ${dayjs(lastSyncAt).format('HH:mm')}`)}
+            {joinDetails(sourceNames, syncTime && `synced ${syncTime}`)}
           </Text>
         </Column>
         <Text variant="smallStrong">
