@@ -49,6 +49,9 @@ function limitBodySize({ maxBodyBytes = DEFAULT_MAX_BODY_BYTES }: Endpoint): Mid
 const setDefaultHeaders: MiddlewareHandler = async (context, next) => {
   await next();
   const { headers } = context.res;
+  // Any origin is safe: requests are authorised by bearer token and never by cookie.
+  headers.set('Access-Control-Allow-Origin', '*');
+  headers.set('Access-Control-Expose-Headers', 'Retry-After');
   headers.set('X-Content-Type-Options', 'nosniff');
   // The HTTP cache of iOS would keep a user's data on disk after sign-out.
   if (!headers.has('Cache-Control')) headers.set('Cache-Control', 'no-store');
@@ -57,8 +60,8 @@ const setDefaultHeaders: MiddlewareHandler = async (context, next) => {
 export function createApp(dependencies: Dependencies, routes: readonly Route[]) {
   const app = new Hono<RouteEnvironment>();
   app.use(setDefaultHeaders);
-  // Any origin is safe: requests are authorised by bearer token and never by cookie.
-  app.use(cors({ maxAge: PREFLIGHT_MAX_AGE_SEC, exposeHeaders: ['Retry-After'] }));
+  // Preflights only: on other requests `cors` makes Hono copy each response body through a stream.
+  app.options('*', cors({ maxAge: PREFLIGHT_MAX_AGE_SEC }));
 
   for (const route of routes) {
     const { endpoint } = route;
