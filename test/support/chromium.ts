@@ -13,11 +13,26 @@ function findChromium() {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  // These start two more renderers for every page, which costs a tenth of a test's time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Chromium reads only the last `--disable-features`, so these repeat Playwright's defaults.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
   ],
 };
